@@ -1,0 +1,93 @@
+package media
+
+import (
+	"bytes"
+	"context"
+	"fmt"
+	"image"
+	"image/draw"
+	"image/jpeg"
+	"net/http"
+
+	"github.com/disintegration/imaging"
+	"golang.org/x/sync/semaphore"
+
+	"tenfold/internal/apperror"
+)
+
+// MaxUploadBytes is the exclusive size limit of an uploaded file.
+const MaxUploadBytes = 10 << 20
+
+const (
+	maxPixelCount = 25_000_000
+	jpegQuality   = 85
+)
+
+var maxSidePxByVariant = map[Variant]int{VariantFull: 1600, VariantThumbnail: 480}
+
+// Errors of UploadImage.
+var (
+	ErrImageInvalid  = apperror.New(http.StatusBadRequest, "image_invalid", "Choose a JPEG or PNG photo")
+	ErrImageTooLarge = apperror.New(http.StatusRequestEntityTooLarge, "image_too_large",
+		"Choose a photo under 10 MB and 25 megapixels")
+)
+
+// decodePixelBudget limits the pixels that the process decodes at one time, and so the memory that uploads use.
+var decodePixelBudget = semaphore.NewWeighted(maxPixelCount)
+
+// decodeUpload returns content upright, opaque and within the size of VariantFull.
+func decodeUpload(ctx context.Context, content []byte) (*image.RGBA, error) {
+	pixelCount, err := validateHeader(content)
+	if err != nil {
+		return nil, err
+	}
+	if err := decodePixelBudget.Acquire(ctx, pixelCount); err != nil {
+		return nil, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
+	}
+	defer decodePixelBudget.Release(pixelCount)
+
+	decoded, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
+	if err != nil {
+		return nil, ErrImageInvalid
+	}
+	return flattenOnWhite(shrinkToFit(decoded, maxSidePxByVariant[VariantFull])), nil
+}
+
+// validateHeader returns the pixel count of content without decoding it, because a small file can declare a huge image.
+func validateHeader(content []byte) (int64, error) {
+	if len(content) >= MaxUploadBytes {
+		return 0, ErrImageTooLarge
+	}
+	header, format, err := image.DecodeConfig(bytes.NewReader(content))
+	pixelCount := int64(header.Width) * int64(header.Height)
+	if err != nil || pixelCount == 0 || (format != "jpeg" && format != "png") {
+		return 0, ErrImageInvalid
+	}
+	if pixelCount > maxPixelCount {
+		return 0, ErrImageTooLarge
+	}
+	return pixelCount, nil
+}
+
+func shrinkToFit(source image.Image, maxSidePx int) image.Image {
+	if max(source.Bounds().Dx(), source.Bounds().Dy()) <= maxSidePx {
+		return source
+	}
+	return imaging.Fit(source, maxSidePx, maxSidePx, imaging.Linear)
+}
+
+func flattenOnWhite(source image.Image) *image.RGBA {
+	flattened := image.NewRGBA(source.Bounds())
+	draw.Draw(flattened, flattened.Bounds(), image.White, image.Point{}, draw.Src)
+	draw.Draw(flattened, flattened.Bounds(), source, source.Bounds().Min, draw.Over)
+	return flattened
+}
+
+// encodeJPEG writes pixels only, so the result has no metadata.
+func encodeJPEG(photo image.Image, maxSidePx int) ([]byte, error) {
+	var content bytes.Buffer
+	if err := jpeg.Encode(&content, shrinkToFit(photo, maxSidePx), &jpeg.Options{Quality: jpegQuality}); err != nil {
+		return nil, fmt.Errorf("encode JPEG: %w", err)
+	}
+	return content.Bytes(), nil
+}

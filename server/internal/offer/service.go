@@ -1,0 +1,78 @@
+// Package offer holds salon offers and the claims that customers make on them.
+package offer
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tenfold/internal/database"
+	"tenfold/internal/model"
+	"tenfold/internal/pagination"
+	"tenfold/internal/salon"
+)
+
+const nearbyRadiusMiles = 25
+
+// Service lists, claims and edits offers. Each returned offer has Salon and PortfolioItem loaded.
+type Service struct {
+	db *gorm.DB
+}
+
+// NewService returns a Service on db.
+func NewService(db *gorm.DB) *Service {
+	return &Service{db: db}
+}
+
+// Area selects the salons within nearbyRadiusMiles of Origin or, without Origin, those that match SearchText.
+// The zero value selects every salon.
+type Area struct {
+	Origin     *salon.Position
+	SearchText string
+}
+
+// ListOffers returns the active offers of the salons in area and of the favourites of userID, soonest end first.
+func (s *Service) ListOffers(ctx context.Context, userID uuid.UUID, area Area, cursor *string) (pagination.Page[model.Offer], error) {
+	db := s.db.WithContext(ctx)
+	areaSalonIDs := salon.SelectActiveIDs(db)
+	if area.Origin != nil {
+		areaSalonIDs = salon.WhereWithinMiles(areaSalonIDs, *area.Origin, nearbyRadiusMiles)
+	} else {
+		areaSalonIDs = salon.WhereTextMatches(areaSalonIDs, area.SearchText)
+	}
+	favouriteSalonIDs := salon.WhereFavourite(salon.SelectActiveIDs(db), userID)
+	query := WhereActive(preloadForCustomer(db, userID)).Where("salon_id IN (? UNION ?)", areaSalonIDs, favouriteSalonIDs)
+	return pagination.Order[model.Offer, time.Time]{Column: "ends_at", GetKey: getEndKey}.FindPage(query, cursor)
+}
+
+// GetOffer returns an offer that has started, with the claim of userID as CallerClaim.
+func (s *Service) GetOffer(ctx context.Context, userID, offerID uuid.UUID) (*model.Offer, error) {
+	return database.FindOne[model.Offer](
+		preloadForCustomer(s.db.WithContext(ctx), userID).Where("id = ? AND starts_at <= ?", offerID, s.db.NowFunc()))
+}
+
+// ListSalonOffers returns the active offers of salonID, soonest end first, with the claim of userID as CallerClaim.
+func ListSalonOffers(db *gorm.DB, userID, salonID uuid.UUID) ([]model.Offer, error) {
+	return database.FindAll[model.Offer](
+		WhereActive(preloadForCustomer(db, userID)).Where("salon_id = ?", salonID).Order("ends_at, id"))
+}
+
+// WhereActive restricts an offer query to the rows whose [starts_at, ends_at) contains the current time.
+func WhereActive(query *gorm.DB) *gorm.DB {
+	now := query.NowFunc()
+	return query.Where("starts_at <= ? AND ends_at > ?", now, now)
+}
+
+func preloadDetails(query *gorm.DB) *gorm.DB {
+	return query.Preload("Salon").Preload("PortfolioItem")
+}
+
+func preloadForCustomer(query *gorm.DB, userID uuid.UUID) *gorm.DB {
+	return preloadDetails(query).Preload("CallerClaim", "user_id = ?", userID)
+}
+
+func getEndKey(offer model.Offer) (time.Time, uuid.UUID) {
+	return offer.EndsAt, offer.ID
+}
