@@ -1,0 +1,135 @@
+// Package testserver runs the real router and domain services for one test, on an isolated database,
+// with a fake clock and fake external services.
+package testserver
+
+import (
+	"context"
+	"image"
+	"log/slog"
+	"net/http"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"tenfold/dev/environment"
+	"tenfold/dev/fake"
+	"tenfold/dev/fixture"
+	"tenfold/internal/database"
+	"tenfold/internal/httpapi"
+	"tenfold/internal/jobs"
+	"tenfold/internal/nail"
+	"tenfold/internal/realtime"
+	"tenfold/internal/services"
+	"tenfold/internal/vision"
+)
+
+// maxConnectionCount keeps parallel test packages within PostgreSQL's default limit of 100 connections.
+const maxConnectionCount = 8
+
+// StartTime is the initial time of each test: Monday 2027-06-07, 09:00 in the default salon's time zone.
+var StartTime = time.Date(2027, time.June, 7, 14, 0, 0, 0, time.UTC)
+
+// Server is the system under test. Its embedded Builder creates the starting state.
+type Server struct {
+	*fixture.Builder
+	DatabaseURL  string
+	Mailbox      *fake.Mailbox
+	PushRecorder *fake.PushRecorder
+	ObjectStore  fake.DirectoryStore
+
+	t      testing.TB
+	router http.Handler
+}
+
+// Start returns a Server that lasts until the test ends. Each of modifiers can replace a dependency.
+func Start(t testing.TB, modifiers ...func(*services.Dependencies)) *Server {
+	t.Helper()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
+	clock := fake.NewClock(StartTime)
+	server := &Server{
+		Builder: &fixture.Builder{
+			Context:       t.Context(),
+			Clock:         clock,
+			CardProcessor: fake.NewCardProcessor(clock.Now),
+			Fail:          func(err error) { require.NoError(t, err) },
+		},
+		DatabaseURL:  CreateDatabase(t),
+		Mailbox:      &fake.Mailbox{},
+		PushRecorder: &fake.PushRecorder{},
+		ObjectStore:  fake.DirectoryStore{Directory: t.TempDir()},
+		t:            t,
+	}
+	dependencies := services.Dependencies{
+		DB:            openDatabase(t, server.DatabaseURL, clock),
+		AuthConfig:    environment.AuthConfig,
+		MailSender:    server.Mailbox,
+		ObjectStore:   server.ObjectStore,
+		NailDetector:  lazyDetector{},
+		CardProcessor: server.CardProcessor,
+		PushSender:    server.PushRecorder,
+	}
+	for _, modify := range modifiers {
+		modify(&dependencies)
+	}
+	server.Services = services.New(dependencies)
+
+	router, err := httpapi.NewRouter(server.Services, realtime.NewHub(server.DatabaseURL), nil)
+	require.NoError(t, err)
+	server.router = router
+	return server
+}
+
+// RunJobs runs every periodic job once.
+func (s *Server) RunJobs() {
+	s.t.Helper()
+	for _, job := range jobs.ListJobs(s.Services) {
+		require.NoError(s.t, job.Run(s.Context), job.Name)
+	}
+}
+
+// Reload returns the stored Row with rowID.
+func Reload[Row any](server *Server, rowID uuid.UUID) *Row {
+	server.t.Helper()
+	row, err := database.FindOne[Row](server.DB.Where("id = ?", rowID))
+	require.NoError(server.t, err)
+	return row
+}
+
+// CountRows returns the number of stored rows of type Row.
+func CountRows[Row any](server *Server) int {
+	server.t.Helper()
+	rowCount, err := database.CountRows[Row](server.DB)
+	require.NoError(server.t, err)
+	return rowCount
+}
+
+func openDatabase(t testing.TB, databaseURL string, clock *fake.Clock) *gorm.DB {
+	t.Helper()
+	pool, err := database.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, pool.Close()) })
+	pool.SetMaxOpenConns(maxConnectionCount)
+	db, err := database.Open(pool, clock.Now)
+	require.NoError(t, err)
+	return db
+}
+
+var loadDetector = sync.OnceValues(func() (*vision.Detector, error) {
+	return vision.NewDetector(environment.GetVisionConfig())
+})
+
+// lazyDetector loads the real models once per process, on the first detection.
+type lazyDetector struct{}
+
+func (lazyDetector) DetectNails(ctx context.Context, photo *image.RGBA) ([]nail.Box, error) {
+	detector, err := loadDetector()
+	if err != nil {
+		return nil, err
+	}
+	return detector.DetectNails(ctx, photo)
+}
