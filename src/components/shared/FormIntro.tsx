@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** The centred icon, title and explanation above a short form. */
+export function FormIntro({ icon, title, message }: Props): ReactElement {
+  return (
+    <Column gap="sm" align="center" style={styles.intro}>
+      <IconBadge icon={icon} size={80} />
+      <Text variant="headline" role="heading" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text color="onSurfaceVariant" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { marginBottom: spacing.sm },
+  title: { marginTop: spacing.sm },
+});

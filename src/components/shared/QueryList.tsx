@@ -1,0 +1,71 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import type { PagedQuery } from '@/services/api/usePagedQuery';
+import { spacing } from '@/theme';
+
+import { Button } from './Button';
+import { QueryContent } from '../feedback/QueryContent';
+import { SkeletonBlocks } from '../feedback/Skeleton';
+
+interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
+  query: PagedQuery<Item> | UseQueryResult<Item[]>;
+  emptyState: ReactElement;
+  /** The height of one skeleton row. */
+  rowHeight: number;
+}
+
+/** A virtualised list with the loading, failure and empty states of `query`, pull to refresh, and paging. */
+export function QueryList<Item extends { id: string }>({
+  query,
+  emptyState,
+  rowHeight,
+  contentContainerStyle,
+  ...listProps
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const pagedQuery = 'fetchNextPage' in query ? query : undefined;
+
+  function loadNextPage(): void {
+    if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) void pagedQuery.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={useRefreshControl(query.refetch)}
+      onEndReached={pagedQuery?.isFetchNextPageError ? undefined : loadNextPage}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={
+        <QueryContent
+          query={query}
+          skeleton={<SkeletonBlocks heights={[rowHeight, rowHeight, rowHeight, rowHeight]} />}
+        >
+          {() => emptyState}
+        </QueryContent>
+      }
+      ListFooterComponent={
+        <>
+          {pagedQuery?.isFetchingNextPage && <SkeletonBlocks heights={[rowHeight]} />}
+          {pagedQuery?.isFetchNextPageError && (
+            <Button variant="text" label={t('common.loadMore')} onPress={loadNextPage} />
+          )}
+        </>
+      }
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,9 @@
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationService {
+  /** Requires the location permission. Rejects when the phone has no fix. */
+  getPosition(): Promise<Position>;
+}

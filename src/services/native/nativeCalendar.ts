@@ -1,0 +1,9 @@
+import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+
+import type { CalendarService } from '../calendar';
+
+export const nativeCalendar: CalendarService = {
+  async openEventForm(event) {
+    await createEventInCalendarAsync(event);
+  },
+};

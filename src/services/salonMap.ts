@@ -1,0 +1,5 @@
+import type { Position } from './location';
+
+export interface SalonMapProps {
+  userPosition: Position | null;
+}

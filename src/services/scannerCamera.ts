@@ -1,0 +1,4 @@
+export interface ScannerCameraProps {
+  /** Called repeatedly while a QR code is in view. */
+  onScan: (content: string) => void;
+}

@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  Profile: undefined;
+  Inbox: undefined;
+};

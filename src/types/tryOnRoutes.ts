@@ -1,0 +1,3 @@
+export type TryOnRoutes = {
+  TryOnDetail: { tryOnId: string };
+};
