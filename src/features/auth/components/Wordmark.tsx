@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { Artwork } from '@/components/shared/Artwork';
+import { Row } from '@/components/shared/Layout';
+import { Text } from '@/components/shared/Text';
+import logoMark from '@assets/app/logo-mark.png';
+
+const logoSize = { width: 34, height: 34 };
+
+export function Wordmark(): ReactElement {
+  return (
+    <Row gap="sm">
+      <Artwork source={logoMark} style={logoSize} />
+      <Text variant="display" color="onGradient" allowFontScaling={false}>
+        Tenfold
+      </Text>
+    </Row>
+  );
+}

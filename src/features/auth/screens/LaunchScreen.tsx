@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { hasQueryFailed, QueryFailure } from '@/components/feedback/QueryFailure';
+import { Gradient } from '@/components/shared/Gradient';
+import { Screen } from '@/components/shared/Screen';
+import type { User } from '@/services/api/schema';
+
+import { Wordmark } from '../components/Wordmark';
+
+/** Shown while a session exists and its user is neither cached nor loaded. */
+export function LaunchScreen({ userQuery }: { userQuery: UseQueryResult<User> }): ReactElement {
+  if (hasQueryFailed(userQuery)) {
+    return (
+      <Screen>
+        <QueryFailure query={userQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <Gradient style={styles.splash}>
+      <Wordmark />
+    </Gradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  splash: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
