@@ -1022,13 +1022,25 @@ components:
       content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
   parameters:
     Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
-    Cursor: { name: cursor, in: query, description: The nextCursor of the previous page., schema: { type: string, maxLength: 1000 } }
+    Cursor:
+      {
+        name: cursor,
+        in: query,
+        description: The nextCursor of the previous page.,
+        schema: { type: string, maxLength: 1000 },
+      }
     IdempotencyKey:
       name: Idempotency-Key
       in: header
       description: One key per user action. For 24 h, a repeated request returns the resource of the first.
       schema: { type: string, pattern: '^[!-~]{1,100}$' }
-    SearchText: { name: q, in: query, description: 'Salon name, city or postcode.', schema: { type: string, maxLength: 100 } }
+    SearchText:
+      {
+        name: q,
+        in: query,
+        description: 'Salon name, city or postcode.',
+        schema: { type: string, maxLength: 100 },
+      }
     Lat: { name: lat, in: query, schema: { type: number, format: double, minimum: -90, maximum: 90 } }
     Lng: { name: lng, in: query, schema: { type: number, format: double, minimum: -180, maximum: 180 } }
     ServiceId: { name: serviceId, in: query, required: true, schema: { type: string, format: uuid } }
@@ -1046,10 +1058,62 @@ components:
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message: { type: string }
-        fields: { type: object, description: The cause for each invalid field., additionalProperties: { type: string } }
+        fields:
+          {
+            type: object,
+            description: The cause for each invalid field.,
+            additionalProperties: { type: string },
+          }
     ErrorCode:
       type: string
-      enum: [validation_failed, unauthorized, forbidden, not_found, rate_limited, payload_too_large, limit_reached, idempotency_key_reused, service_unavailable, internal_error, sign_in_code_invalid, sign_in_code_expired, resend_too_soon, account_deleted, slot_taken, slot_unavailable, booking_overlap, open_request_limit, cancel_deadline_passed, booking_status_conflict, checkin_code_invalid, checkin_code_expired, already_checked_in, visit_already_decided, own_visit, insufficient_points, code_not_found, already_used, already_reserved, voucher_expired, expires_before_booking, bill_too_large, void_deadline_passed, sold_out, already_claimed, offer_not_active, gift_cards_unavailable, gift_card_wrong_salon, gift_card_depleted, purchase_limit_exceeded, transfer_to_self, image_invalid, image_too_large, no_hand_detected, shape_not_allowed]
+      enum:
+        [
+          validation_failed,
+          unauthorized,
+          forbidden,
+          not_found,
+          rate_limited,
+          payload_too_large,
+          limit_reached,
+          idempotency_key_reused,
+          service_unavailable,
+          internal_error,
+          sign_in_code_invalid,
+          sign_in_code_expired,
+          resend_too_soon,
+          account_deleted,
+          slot_taken,
+          slot_unavailable,
+          booking_overlap,
+          open_request_limit,
+          cancel_deadline_passed,
+          booking_status_conflict,
+          checkin_code_invalid,
+          checkin_code_expired,
+          already_checked_in,
+          visit_already_decided,
+          own_visit,
+          insufficient_points,
+          code_not_found,
+          already_used,
+          already_reserved,
+          voucher_expired,
+          expires_before_booking,
+          bill_too_large,
+          void_deadline_passed,
+          sold_out,
+          already_claimed,
+          offer_not_active,
+          gift_cards_unavailable,
+          gift_card_wrong_salon,
+          gift_card_depleted,
+          purchase_limit_exceeded,
+          transfer_to_self,
+          image_invalid,
+          image_too_large,
+          no_hand_detected,
+          shape_not_allowed,
+        ]
     Health:
       type: object
       required: [status]
@@ -1081,7 +1145,19 @@ components:
       type: object
       required: [type]
       properties:
-        type: { type: string, enum: [connected, booking_changed, visit_changed, visit_approved, wallet_changed, notification_created] }
+        type:
+          {
+            type: string,
+            enum:
+              [
+                connected,
+                booking_changed,
+                visit_changed,
+                visit_approved,
+                wallet_changed,
+                notification_created,
+              ],
+          }
         resourceId: { type: string, format: uuid, description: The booking or visit. }
 
     # Accounts
@@ -1140,7 +1216,15 @@ components:
         platform: { type: string, enum: [ios, android] }
     DeletionPreview:
       type: object
-      required: [pointsBalance, voucherCount, voucherValueCents, giftCardCount, giftCardBalanceCents, futureBookingCount]
+      required:
+        [
+          pointsBalance,
+          voucherCount,
+          voucherValueCents,
+          giftCardCount,
+          giftCardBalanceCents,
+          futureBookingCount,
+        ]
       properties:
         pointsBalance: { type: integer }
         voucherCount: { type: integer }
@@ -1180,7 +1264,12 @@ components:
         openStatus: { $ref: '#/components/schemas/OpenStatus' }
         isFavourite: { type: boolean }
         cheapestService: { $ref: '#/components/schemas/Service' }
-        nextSlots: { type: array, description: Up to 3 free slots for cheapestService on the first date that has any within 7 days., items: { $ref: '#/components/schemas/Slot' } }
+        nextSlots:
+          {
+            type: array,
+            description: Up to 3 free slots for cheapestService on the first date that has any within 7 days.,
+            items: { $ref: '#/components/schemas/Slot' },
+          }
         offerDiscount: { $ref: '#/components/schemas/Discount' }
     SalonSearchResultList:
       type: object
@@ -1190,7 +1279,31 @@ components:
         nextCursor: { type: string }
     Salon:
       type: object
-      required: [id, name, address, city, state, postcode, phone, lat, lng, timezone, today, openStatus, hours, closures, slotCapacity, autoConfirm, sellsGiftCards, isFavourite, photos, services, portfolio, offers]
+      required:
+        [
+          id,
+          name,
+          address,
+          city,
+          state,
+          postcode,
+          phone,
+          lat,
+          lng,
+          timezone,
+          today,
+          openStatus,
+          hours,
+          closures,
+          slotCapacity,
+          autoConfirm,
+          sellsGiftCards,
+          isFavourite,
+          photos,
+          services,
+          portfolio,
+          offers,
+        ]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1205,7 +1318,12 @@ components:
         today: { $ref: '#/components/schemas/LocalDate' }
         openStatus: { $ref: '#/components/schemas/OpenStatus' }
         hours: { $ref: '#/components/schemas/WeeklyHours' }
-        closures: { type: array, description: Current and future closures., items: { $ref: '#/components/schemas/SalonClosure' } }
+        closures:
+          {
+            type: array,
+            description: Current and future closures.,
+            items: { $ref: '#/components/schemas/SalonClosure' },
+          }
         slotCapacity: { type: integer }
         autoConfirm: { type: boolean }
         sellsGiftCards: { type: boolean }
@@ -1218,7 +1336,14 @@ components:
       type: object
       properties:
         phone: { type: string, maxLength: 40 }
-        photoIds: { type: array, description: Media IDs in display order., maxItems: 8, uniqueItems: true, items: { type: string, format: uuid } }
+        photoIds:
+          {
+            type: array,
+            description: Media IDs in display order.,
+            maxItems: 8,
+            uniqueItems: true,
+            items: { type: string, format: uuid },
+          }
         hours: { $ref: '#/components/schemas/WeeklyHours' }
         slotCapacity: { type: integer, minimum: 1, maximum: 50 }
         autoConfirm: { type: boolean }
@@ -1373,7 +1498,26 @@ components:
         length: { $ref: '#/components/schemas/NailLength' }
     Booking:
       type: object
-      required: [id, status, salon, serviceId, serviceName, durationMin, startAt, endAt, localStart, localEnd, price, note, cancelReason, canCancel, cancelDeadline, localCancelDeadline, canCheckIn]
+      required:
+        [
+          id,
+          status,
+          salon,
+          serviceId,
+          serviceName,
+          durationMin,
+          startAt,
+          endAt,
+          localStart,
+          localEnd,
+          price,
+          note,
+          cancelReason,
+          canCancel,
+          cancelDeadline,
+          localCancelDeadline,
+          canCheckIn,
+        ]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/BookingStatus' }
@@ -1403,7 +1547,24 @@ components:
         nextCursor: { type: string }
     StaffBooking:
       type: object
-      required: [id, status, customerName, customerPhone, isGuest, visitCount, serviceName, durationMin, startAt, localStart, localEnd, price, note, cancelReason, nextStatuses]
+      required:
+        [
+          id,
+          status,
+          customerName,
+          customerPhone,
+          isGuest,
+          visitCount,
+          serviceName,
+          durationMin,
+          startAt,
+          localStart,
+          localEnd,
+          price,
+          note,
+          cancelReason,
+          nextStatuses,
+        ]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/BookingStatus' }
@@ -1421,7 +1582,12 @@ components:
         note: { type: string }
         cancelReason: { type: string }
         pendingVisitId: { type: string, format: uuid, description: Present while the customer is checked in. }
-        nextStatuses: { type: array, description: The statuses that staff can set now., items: { $ref: '#/components/schemas/BookingStatus' } }
+        nextStatuses:
+          {
+            type: array,
+            description: The statuses that staff can set now.,
+            items: { $ref: '#/components/schemas/BookingStatus' },
+          }
     StaffBookingList:
       type: object
       required: [items]
@@ -1434,7 +1600,12 @@ components:
         date: { $ref: '#/components/schemas/LocalDate' }
         today: { $ref: '#/components/schemas/LocalDate' }
         salonName: { type: string }
-        bookings: { type: array, description: 'All but declined bookings, by start.', items: { $ref: '#/components/schemas/StaffBooking' } }
+        bookings:
+          {
+            type: array,
+            description: 'All but declined bookings, by start.',
+            items: { $ref: '#/components/schemas/StaffBooking' },
+          }
         bookingCount: { type: integer, description: Bookings that occupy capacity. }
         checkinCount: { type: integer, description: Pending and approved visits. }
         revenueCents: { type: integer, description: Bills after offers and vouchers. }
@@ -1502,14 +1673,20 @@ components:
       type: object
       required: [billCents]
       properties:
-        billCents: { type: integer, minimum: 0, description: The bill before tip. Above 200000 the error is bill_too_large. }
+        billCents:
+          {
+            type: integer,
+            minimum: 0,
+            description: The bill before tip. Above 200000 the error is bill_too_large.,
+          }
         visitId: { type: string, format: uuid }
         offerClaimId: { type: string, format: uuid, description: Requires visitId. }
         voucherCode: { type: string, maxLength: 100, x-go-type-skip-optional-pointer: true }
         giftCardCode: { type: string, maxLength: 100, x-go-type-skip-optional-pointer: true }
     CheckoutPreview:
       type: object
-      required: [billCents, offerCents, voucherCents, giftCardCents, dueCents, pointsAwarded, requiresConfirmation]
+      required:
+        [billCents, offerCents, voucherCents, giftCardCents, dueCents, pointsAwarded, requiresConfirmation]
       properties:
         billCents: { type: integer }
         offerCents: { type: integer }
@@ -1520,7 +1697,20 @@ components:
         requiresConfirmation: { type: boolean, description: The bill is above $300. }
     Checkout:
       type: object
-      required: [id, billCents, offerCents, voucherCents, giftCardCents, dueCents, pointsAwarded, customerName, isVoided, canVoid, localCreatedAt]
+      required:
+        [
+          id,
+          billCents,
+          offerCents,
+          voucherCents,
+          giftCardCents,
+          dueCents,
+          pointsAwarded,
+          customerName,
+          isVoided,
+          canVoid,
+          localCreatedAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         visitId: { type: string, format: uuid }
@@ -1618,7 +1808,21 @@ components:
         portfolioItemId: { type: string, format: uuid }
     Offer:
       type: object
-      required: [id, salon, title, description, kind, status, startsAt, endsAt, localStart, localEnd, serverTime, claimCount]
+      required:
+        [
+          id,
+          salon,
+          title,
+          description,
+          kind,
+          status,
+          startsAt,
+          endsAt,
+          localStart,
+          localEnd,
+          serverTime,
+          claimCount,
+        ]
       properties:
         id: { type: string, format: uuid }
         salon: { $ref: '#/components/schemas/SalonSummary' }
@@ -1632,13 +1836,15 @@ components:
         endsAt: { type: string, format: date-time }
         localStart: { $ref: '#/components/schemas/LocalTime' }
         localEnd: { $ref: '#/components/schemas/LocalTime' }
-        serverTime: { type: string, format: date-time, description: 'The time of this response, for countdowns.' }
+        serverTime:
+          { type: string, format: date-time, description: 'The time of this response, for countdowns.' }
         maxClaims: { type: integer }
         claimCount: { type: integer }
         remainingClaimCount: { type: integer, description: Present with maxClaims. 0 means sold out. }
         portfolioItemId: { type: string, format: uuid }
         photo: { $ref: '#/components/schemas/Media' }
-        claimStatus: { type: string, enum: [claimed, used], description: Present when the caller has claimed the offer. }
+        claimStatus:
+          { type: string, enum: [claimed, used], description: Present when the caller has claimed the offer. }
     OfferList:
       type: object
       required: [items]
@@ -1775,7 +1981,14 @@ components:
         designId: { type: string, format: uuid }
         shape: { $ref: '#/components/schemas/NailShape' }
         length: { $ref: '#/components/schemas/NailLength' }
-        nailBoxes: { type: array, minItems: 1, maxItems: 10, x-go-type-skip-optional-pointer: true, items: { $ref: '#/components/schemas/NailBox' } }
+        nailBoxes:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 10,
+            x-go-type-skip-optional-pointer: true,
+            items: { $ref: '#/components/schemas/NailBox' },
+          }
     TryOnUpdate:
       type: object
       required: [isSaved]
@@ -1783,7 +1996,8 @@ components:
         isSaved: { type: boolean }
     TryOn:
       type: object
-      required: [id, sourcePhoto, design, shape, length, resultUrl, thumbnailUrl, nailBoxes, isSaved, createdAt]
+      required:
+        [id, sourcePhoto, design, shape, length, resultUrl, thumbnailUrl, nailBoxes, isSaved, createdAt]
       properties:
         id: { type: string, format: uuid }
         sourcePhoto: { $ref: '#/components/schemas/Media' }
@@ -1811,7 +2025,23 @@ components:
         id: { type: string, format: uuid }
         type:
           type: string
-          enum: [booking_confirmed, booking_declined, booking_reminder, booking_cancelled, points_awarded, visit_rejected, checkout_voided, voucher_expiring, gift_card_received, offer_started, staff_booking_requested, staff_booking_created, staff_booking_cancelled, staff_checked_in]
+          enum:
+            [
+              booking_confirmed,
+              booking_declined,
+              booking_reminder,
+              booking_cancelled,
+              points_awarded,
+              visit_rejected,
+              checkout_voided,
+              voucher_expiring,
+              gift_card_received,
+              offer_started,
+              staff_booking_requested,
+              staff_booking_created,
+              staff_booking_cancelled,
+              staff_checked_in,
+            ]
         title: { type: string }
         body: { type: string }
         link:

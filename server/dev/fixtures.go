@@ -49,13 +49,14 @@ func (s *devServer) createFixture(c *gin.Context) {
 	builder := s.newBuilder(c.Request.Context())
 	mainSalon, neighbourSalon := createFixtureSalons(builder, request)
 	customer := builder.CreateUser(cmp.Or(request.CustomerName, "Maya Reyes"))
+	timezone := mainSalon.Timezone.Location.String()
 	response := gin.H{
-		"timezone":       mainSalon.Timezone.Location.String(),
+
 		"salon":          describeSalon(mainSalon),
 		"neighbourSalon": describeSalon(neighbourSalon),
-		"staff":          describeUser(builder, mainSalon.Staff),
-		"customer":       describeUser(builder, customer),
-		"otherCustomer":  describeUser(builder, builder.CreateUser("Dana Kim")),
+		"staff":          describeUser(builder, mainSalon.Staff, timezone),
+		"customer":       describeUser(builder, customer, timezone),
+		"otherCustomer":  describeUser(builder, builder.CreateUser("Dana Kim"), timezone),
 	}
 	for range request.PointsEntryCount {
 		builder.GrantPoints(customer, mainSalon, 50)
@@ -135,6 +136,6 @@ func describeSalon(salon *fixture.Salon) gin.H {
 	return gin.H{"id": salon.ID, "name": salon.Name, "city": salon.City, "lat": salon.Lat, "lng": salon.Lng, "serviceId": salon.Service.ID}
 }
 
-func describeUser(builder *fixture.Builder, user *model.User) gin.H {
-	return gin.H{"email": user.Email, "displayName": user.DisplayName, "token": builder.CreateToken(user)}
+func describeUser(builder *fixture.Builder, user *model.User, timezone string) gin.H {
+	return gin.H{"userId": user.ID, "email": user.Email, "token": builder.CreateToken(user), "timezone": timezone}
 }

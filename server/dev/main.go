@@ -8,6 +8,7 @@ import (
 	"errors"
 	"flag"
 	"fmt"
+	"log"
 	"os"
 	"os/signal"
 	"strings"
@@ -38,6 +39,7 @@ type devServer struct {
 func main() {
 	scratchSuffix := flag.String("scratch-suffix", "", "drop, recreate and use the database whose name is that of DATABASE_URL plus this suffix")
 	flag.Parse()
+	log.SetOutput(os.Stdout) // The default slog handler writes through package log.
 	if err := runServer(*scratchSuffix); err != nil {
 		fmt.Fprintln(os.Stderr, strings.Join(strings.Fields(err.Error()), " "))
 		os.Exit(1)

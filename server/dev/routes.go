@@ -44,5 +44,5 @@ func (s *devServer) createSession(c *gin.Context) {
 	builder := s.newBuilder(c.Request.Context())
 	user, err := auth.FindOrCreateUser(builder.DB, c.Query("email"), i18n.DefaultLanguage)
 	builder.RequireNoError(err)
-	c.JSON(http.StatusCreated, describeUser(builder, user))
+	c.JSON(http.StatusCreated, describeUser(builder, user, "America/Chicago"))
 }

@@ -1,0 +1,5 @@
+import type { FakeApiServer } from './FakeApiServer';
+
+export type CustomerTables = object;
+
+export const registerCustomerRoutes: (server: FakeApiServer) => CustomerTables = () => ({});

@@ -1,0 +1,5 @@
+import type { FakeApiServer } from './FakeApiServer';
+
+export type NotificationTables = object;
+
+export const registerNotificationRoutes: (server: FakeApiServer) => NotificationTables = () => ({});

@@ -1,0 +1,5 @@
+import type { FakeApiServer } from './FakeApiServer';
+
+export type StaffTables = object;
+
+export const registerStaffRoutes: (server: FakeApiServer) => StaffTables = () => ({});

@@ -1,0 +1,5 @@
+import type { FakeApiServer } from './FakeApiServer';
+
+export type TryOnTables = object;
+
+export const registerTryOnRoutes: (server: FakeApiServer) => TryOnTables = () => ({});

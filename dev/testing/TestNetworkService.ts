@@ -1,0 +1,34 @@
+import { runInThisContext } from 'node:vm';
+
+import type { NetworkService } from '@/services/network';
+
+import { Emitter } from '../fakes/Emitter';
+
+// jest-expo replaces the global fetch with a stub.
+const nodeFetch = runInThisContext('fetch') as typeof fetch;
+
+export class TestNetworkService implements NetworkService {
+  private readonly connectionChanges = new Emitter<boolean>();
+
+  constructor(private isConnected: boolean) {}
+
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.connectionChanges.emit(isConnected);
+  }
+
+  sendRequest(request: Request, signal: AbortSignal): Promise<Response> {
+    return this.isConnected
+      ? nodeFetch(request, { signal })
+      : Promise.reject(new TypeError('Network request failed'));
+  }
+
+  openSocket(): WebSocket {
+    return new EventTarget() as WebSocket;
+  }
+
+  onConnectionChange(handler: (isConnected: boolean) => void): () => void {
+    handler(this.isConnected);
+    return this.connectionChanges.subscribe(handler);
+  }
+}
