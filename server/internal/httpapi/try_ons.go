@@ -1,26 +1,44 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 
 	"tenfold/internal/model"
 	"tenfold/internal/nail"
 	"tenfold/internal/openapi"
+	"tenfold/internal/tryon"
 )
 
-func (h *handler) ListDesigns(_ context.Context, _ openapi.ListDesignsRequestObject) (openapi.ListDesignsResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h *handler) ListDesigns(ctx context.Context, _ openapi.ListDesignsRequestObject) (openapi.ListDesignsResponseObject, error) {
+	designs, err := h.TryOns.ListDesigns(ctx)
+	return openapi.ListDesigns200JSONResponse{Items: convertAll(designs, toDesign)}, err
 }
 
-func (h *handler) GetDesignThumbnail(_ context.Context, _ openapi.GetDesignThumbnailRequestObject) (openapi.GetDesignThumbnailResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h *handler) GetDesignThumbnail(ctx context.Context, request openapi.GetDesignThumbnailRequestObject) (openapi.GetDesignThumbnailResponseObject, error) {
+	content, err := h.TryOns.GetDesignThumbnail(ctx, request.ID)
+	return openapi.GetDesignThumbnail200ImagePngResponse{
+		Body:          bytes.NewReader(content),
+		ContentLength: int64(len(content)),
+		Headers:       openapi.GetDesignThumbnail200ResponseHeaders{CacheControl: publicImageCacheControl},
+	}, err
 }
 
-func (h *handler) CreateTryOn(_ context.Context, _ openapi.CreateTryOnRequestObject) (openapi.CreateTryOnResponseObject, error) {
-	return nil, errors.ErrUnsupported
+func (h *handler) CreateTryOn(ctx context.Context, request openapi.CreateTryOnRequestObject) (openapi.CreateTryOnResponseObject, error) {
+	body := request.Body
+	row, err := h.TryOns.CreateTryOn(ctx, getCaller(ctx).ID, tryon.Request{
+		MediaID:   body.MediaID,
+		DesignID:  body.DesignID,
+		Shape:     nail.Shape(body.Shape),
+		Length:    nail.Length(body.Length),
+		NailBoxes: convertAll(body.NailBoxes, func(box *openapi.NailBox) nail.Box { return nail.Box(*box) }),
+	})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.CreateTryOn201JSONResponse(toTryOn(row)), nil
 }
 
 func (h *handler) ListTryOns(ctx context.Context, request openapi.ListTryOnsRequestObject) (openapi.ListTryOnsResponseObject, error) {
@@ -59,7 +77,7 @@ func toTryOn(row *model.TryOn) openapi.TryOn {
 		ResultURL:    result.URL,
 		ThumbnailURL: result.ThumbnailURL,
 		NailBoxes:    convertAll(row.NailBoxes, func(box *nail.Box) openapi.NailBox { return openapi.NailBox(*box) }),
-		IsSaved:      row.ExpiresAt == nil,
+		IsSaved:      row.IsSaved,
 		CreatedAt:    row.CreatedAt,
 	}
 }

@@ -35,7 +35,7 @@ var (
 // decodePixelBudget limits the pixels that the process decodes at one time, and so the memory that uploads use.
 var decodePixelBudget = semaphore.NewWeighted(maxPixelCount)
 
-// decodeUpload returns content upright, opaque and within the size of VariantFull.
+// decodeUpload is DecodeImage for untrusted content.
 func decodeUpload(ctx context.Context, content []byte) (*image.RGBA, error) {
 	pixelCount, err := validateHeader(content)
 	if err != nil {
@@ -45,7 +45,12 @@ func decodeUpload(ctx context.Context, content []byte) (*image.RGBA, error) {
 		return nil, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
 	}
 	defer decodePixelBudget.Release(pixelCount)
+	return DecodeImage(content)
+}
 
+// DecodeImage returns content upright, opaque and within the size of VariantFull.
+// The caller must have limited the pixel count of content.
+func DecodeImage(content []byte) (*image.RGBA, error) {
 	decoded, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, ErrImageInvalid

@@ -103,6 +103,21 @@ func (s *Service) ReadImage(ctx context.Context, readerID, mediaID uuid.UUID, va
 	return row, content, err
 }
 
+// FindHandPhoto returns the unexpired hand photo mediaID. It is not found unless userID owns it.
+func FindHandPhoto(db *gorm.DB, userID, mediaID uuid.UUID) (*model.Media, error) {
+	return database.FindOne[model.Media](
+		WhereUnexpired(db).Where("id = ? AND owner_id = ? AND purpose = ?", mediaID, userID, model.MediaHand))
+}
+
+// LoadImage returns the pixels of row at full size. The caller has checked access to row.
+func (s *Service) LoadImage(ctx context.Context, row *model.Media) (*image.RGBA, error) {
+	content, err := s.objectStore.GetObject(ctx, getObjectKey(row.ID, VariantFull))
+	if err != nil {
+		return nil, err
+	}
+	return DecodeImage(content)
+}
+
 // DeleteExpiredMedia deletes the objects, then the row, of each expired image.
 func (s *Service) DeleteExpiredMedia(ctx context.Context) error {
 	db := s.db.WithContext(ctx)

@@ -18,7 +18,7 @@ import (
 func (s *Service) ListTryOns(ctx context.Context, userID uuid.UUID, isSaved *bool, cursor *string) (pagination.Page[model.TryOn], error) {
 	query := selectUserTryOns(s.db.WithContext(ctx), userID)
 	if isSaved != nil {
-		query = query.Where("(expires_at IS NULL) = ?", *isSaved)
+		query = query.Where("is_saved = ?", *isSaved)
 	}
 	return pagination.FindNewestFirst[model.TryOn](query, cursor)
 }
@@ -37,41 +37,58 @@ func (s *Service) UpdateSaved(ctx context.Context, userID, tryOnID uuid.UUID, is
 	return tryOn, err
 }
 
-// SetSaved stores one try-on of userID and its images indefinitely, or for media.DefaultLifetime when isSaved is false.
+// SetSaved marks one try-on of userID as saved or recent. A saved or booked try-on and its images
+// are stored indefinitely; any other expires after media.DefaultLifetime.
 func SetSaved(tx *gorm.DB, userID, tryOnID uuid.UUID, isSaved bool) (*model.TryOn, error) {
-	if isSaved {
-		return setExpiry(tx, userID, tryOnID, nil)
+	tryOn, err := lockUserTryOn(tx, userID, tryOnID)
+	if err != nil {
+		return nil, err
 	}
-	return setExpiry(tx, userID, tryOnID, new(tx.NowFunc().Add(media.DefaultLifetime)))
+	bookingCount, err := database.CountRows[model.Booking](tx.Where("try_on_id = ?", tryOnID))
+	if err != nil {
+		return nil, err
+	}
+	if err := database.UpdateColumns(tx, tryOn, database.Columns{"is_saved": isSaved}); err != nil {
+		return nil, err
+	}
+	if isSaved || bookingCount > 0 {
+		return tryOn, setExpiry(tx, tryOn, nil)
+	}
+	return tryOn, setExpiry(tx, tryOn, new(tx.NowFunc().Add(media.DefaultLifetime)))
 }
 
 // DeleteTryOn deletes one try-on of userID, and its hand photo when no other try-on uses that.
 func (s *Service) DeleteTryOn(ctx context.Context, userID, tryOnID uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := setExpiry(tx, userID, tryOnID, new(tx.NowFunc())); err != nil {
+		tryOn, err := lockUserTryOn(tx, userID, tryOnID)
+		if err != nil {
+			return err
+		}
+		if err := setExpiry(tx, tryOn, new(tx.NowFunc())); err != nil {
 			return err
 		}
 		return tx.Delete(&model.TryOn{}, "id = ?", tryOnID).Error
 	})
 }
 
-// setExpiry sets expiresAt on a try-on and its result image. Deleting the expired image deletes the try-on row.
-func setExpiry(tx *gorm.DB, userID, tryOnID uuid.UUID, expiresAt *time.Time) (*model.TryOn, error) {
+// lockUserTryOn locks userID, which serialises the changes to try-ons that share a photo, and returns one try-on.
+func lockUserTryOn(tx *gorm.DB, userID, tryOnID uuid.UUID) (*model.TryOn, error) {
 	if _, err := auth.LockCaller(tx, userID); err != nil {
 		return nil, err
 	}
-	tryOn, err := database.FindOne[model.TryOn](selectUserTryOns(tx, userID).Where("id = ?", tryOnID))
-	if err != nil {
-		return nil, err
-	}
+	return database.FindOne[model.TryOn](selectUserTryOns(tx, userID).Where("id = ?", tryOnID))
+}
+
+// setExpiry sets expiresAt on tryOn and its result image. Deleting the expired image deletes the try-on row.
+func setExpiry(tx *gorm.DB, tryOn *model.TryOn, expiresAt *time.Time) error {
 	tryOn.ExpiresAt = expiresAt
 	if err := database.UpdateColumns(tx, tryOn, database.Columns{"expires_at": expiresAt}); err != nil {
-		return nil, err
+		return err
 	}
 	if err := media.SetExpiry(tx, expiresAt, tryOn.ResultMediaID); err != nil {
-		return nil, err
+		return err
 	}
-	return tryOn, syncSourceExpiry(tx, tryOn.SourceMediaID)
+	return syncSourceExpiry(tx, tryOn.SourceMediaID)
 }
 
 // syncSourceExpiry makes the hand photo sourceMediaID expire with the last of its try-ons.

@@ -4,11 +4,26 @@ package tryon
 import (
 	"context"
 	"image"
+	"runtime"
+	"time"
 
+	"github.com/google/uuid"
+	"github.com/hashicorp/golang-lru/v2/expirable"
+	"golang.org/x/sync/semaphore"
+	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
 
 	"tenfold/internal/media"
 	"tenfold/internal/nail"
+)
+
+const (
+	// A decoded photo takes up to 10 MB. It stays in memory only while its owner is likely to try another design.
+	photoCacheSize     = 12
+	photoCacheLifetime = 2 * time.Minute
+	// A design never changes, so its images do not expire.
+	designCacheSize     = 64
+	designCacheLifetime = 0
 )
 
 // NailDetector finds the visible nails in a photo. It returns no boxes, and no error, when there are none.
@@ -21,9 +36,36 @@ type Service struct {
 	db       *gorm.DB
 	media    *media.Service
 	detector NailDetector
+
+	renderSlots    *semaphore.Weighted
+	detections     singleflight.Group
+	photoCache     *expirable.LRU[uuid.UUID, *image.RGBA]
+	textureCache   *expirable.LRU[uuid.UUID, *image.RGBA]
+	thumbnailCache *expirable.LRU[uuid.UUID, []byte]
 }
 
 // NewService returns a Service that stores its images through mediaService.
+// It renders one try-on at a time for every two processors, so that a burst leaves time for other requests.
 func NewService(db *gorm.DB, mediaService *media.Service, detector NailDetector) *Service {
-	return &Service{db: db, media: mediaService, detector: detector}
+	return &Service{
+		db:             db,
+		media:          mediaService,
+		detector:       detector,
+		renderSlots:    semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2))),
+		photoCache:     expirable.NewLRU[uuid.UUID, *image.RGBA](photoCacheSize, nil, photoCacheLifetime),
+		textureCache:   expirable.NewLRU[uuid.UUID, *image.RGBA](designCacheSize, nil, designCacheLifetime),
+		thumbnailCache: expirable.NewLRU[uuid.UUID, []byte](designCacheSize, nil, designCacheLifetime),
+	}
+}
+
+// getOrLoad returns the value of key in cache, and calls load to fill it when absent.
+func getOrLoad[Value any](cache *expirable.LRU[uuid.UUID, Value], key uuid.UUID, load func() (Value, error)) (Value, error) {
+	if value, isCached := cache.Get(key); isCached {
+		return value, nil
+	}
+	value, err := load()
+	if err == nil {
+		cache.Add(key, value)
+	}
+	return value, err
 }
