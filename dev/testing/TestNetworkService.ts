@@ -2,12 +2,15 @@ import { runInThisContext } from 'node:vm';
 
 import type { NetworkService } from '@/services/network';
 
+import { FakeSocket } from './FakeSocket';
 import { Emitter } from '../fakes/Emitter';
 
 // jest-expo replaces the global fetch with a stub.
 const nodeFetch = runInThisContext('fetch') as typeof fetch;
 
 export class TestNetworkService implements NetworkService {
+  /** Every socket that the app has opened, oldest first. */
+  readonly sockets: FakeSocket[] = [];
   private readonly connectionChanges = new Emitter<boolean>();
 
   constructor(private isConnected: boolean) {}
@@ -23,8 +26,10 @@ export class TestNetworkService implements NetworkService {
       : Promise.reject(new TypeError('Network request failed'));
   }
 
-  openSocket(): WebSocket {
-    return new EventTarget() as WebSocket;
+  openSocket(url: string): WebSocket {
+    const socket = new FakeSocket(url);
+    this.sockets.push(socket);
+    return socket as unknown as WebSocket;
   }
 
   onConnectionChange(handler: (isConnected: boolean) => void): () => void {

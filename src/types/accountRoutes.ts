@@ -1,4 +1,6 @@
 export type AccountRoutes = {
   Profile: undefined;
+  EditProfile: undefined;
+  DeleteAccount: undefined;
   Inbox: undefined;
 };

@@ -1,0 +1,77 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/shared/ActionBar';
+import { Button } from '@/components/shared/Button';
+import { FieldError } from '@/components/shared/FieldError';
+import { Column, Row } from '@/components/shared/Layout';
+import { hasErrorCode } from '@/services/api/ApiError';
+import type { CheckoutPreview } from '@/services/api/schema';
+import { getErrorMessage } from '@/utils/feedback';
+import { formatInteger } from '@/utils/numberFormat';
+
+import type { CheckoutDraft } from '../hooks/useCheckoutDraft';
+
+interface Props {
+  draft: CheckoutDraft;
+  previewQuery: UseQueryResult<CheckoutPreview>;
+  isSubmitting: boolean;
+  onSubmit: () => void;
+  onReject: () => void;
+}
+
+/** Enables the submit button only once the preview on screen is that of the current draft. */
+export function CheckoutActionBar({
+  draft,
+  previewQuery,
+  isSubmitting,
+  onSubmit,
+  onReject,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { data: preview, error, isSuccess, isPlaceholderData, refetch } = previewQuery;
+  const hasVisit = draft.request.visitId !== undefined;
+
+  function getSubmitLabel(): string {
+    if (!draft.hasBill) return t('checkout.form.enterBill');
+    if (!hasVisit) return t('checkout.form.complete');
+    if (!preview) return t('checkout.form.approve');
+    return t('checkout.form.approveWithPoints', { points: formatInteger(preview.pointsAwarded) });
+  }
+
+  return (
+    <ActionBar>
+      <FieldError message={error && getErrorMessage(error)} />
+      <Row gap="md">
+        {hasVisit && (
+          <Button
+            variant="outlined"
+            label={t('checkout.reject.action')}
+            isDisabled={isSubmitting}
+            requiresNetwork
+            onPress={onReject}
+          />
+        )}
+        <Column flex={1}>
+          {hasErrorCode(error, 'internal_error', 'service_unavailable', 'rate_limited') ? (
+            <Button
+              variant="tonal"
+              label={t('common.retry')}
+              requiresNetwork
+              onPress={() => void refetch()}
+            />
+          ) : (
+            <Button
+              label={getSubmitLabel()}
+              isDisabled={!draft.hasBill || !isSuccess || isPlaceholderData}
+              isPending={isSubmitting}
+              requiresNetwork
+              onPress={onSubmit}
+            />
+          )}
+        </Column>
+      </Row>
+    </ActionBar>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Button } from '@/components/shared/Button';
+import { QueryList } from '@/components/shared/QueryList';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { Text } from '@/components/shared/Text';
+import type { ScreenProps } from '@/types/routes';
+
+import { ScheduleRow } from '../components/ScheduleRow';
+import { useBookingConflicts } from '../hooks/useStaffBookings';
+
+export function BookingConflictsScreen({ navigation }: ScreenProps<'BookingConflicts'>): ReactElement {
+  const { t } = useTranslation();
+  const conflictsQuery = useBookingConflicts();
+  return (
+    <Screen>
+      <ScreenHeader title={t('schedule.conflicts.title')} />
+      <QueryList
+        query={conflictsQuery}
+        rowHeight={74}
+        ListHeaderComponent={
+          conflictsQuery.data?.length ? (
+            <Text variant="bodySmall" color="onSurfaceVariant">
+              {t('schedule.conflicts.explanation')}
+            </Text>
+          ) : null
+        }
+        renderItem={({ item }) => <ScheduleRow booking={item} showsDate />}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done"
+            title={t('schedule.conflicts.empty.title')}
+            message={t('schedule.conflicts.empty.message')}
+          >
+            <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
