@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,7 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   emptyState: ReactElement;
   /** The height of one skeleton row. */
   rowHeight: number;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list with the loading, failure and empty states of `query`, pull to refresh, and paging. */
