@@ -8,7 +8,9 @@ import (
 	"mime/multipart"
 	"net/http"
 	"net/http/httptest"
+	"strings"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"tenfold/internal/model"
@@ -33,6 +35,13 @@ func (s *Server) SignIn(user *model.User) *Client {
 	return s.NewAnonymousClient().WithHeader("Authorization", "Bearer "+s.CreateToken(user))
 }
 
+// SignInWithCode requests a code for email, and returns the response to verifying it.
+func (s *Server) SignInWithCode(email string) *Response {
+	client := s.NewAnonymousClient()
+	client.Post("/auth/code", Body{"email": email}).RequireSuccess()
+	return client.Post("/auth/verify", Body{"email": email, "code": s.Mailbox.ListMessages(email)[0].Subject[:6]})
+}
+
 // WithHeader returns a copy of the client that sends the header name with value.
 func (c *Client) WithHeader(name, value string) *Client {
 	header := c.header.Clone()
@@ -43,6 +52,27 @@ func (c *Client) WithHeader(name, value string) *Client {
 // Get sends a GET request to fmt.Sprintf(pathFormat, pathArguments...).
 func (c *Client) Get(pathFormat string, pathArguments ...any) *Response {
 	return c.Send(http.MethodGet, fmt.Sprintf(pathFormat, pathArguments...), nil)
+}
+
+// ListAllIDs returns the item IDs of every page of the list at path.
+func (c *Client) ListAllIDs(path string) []uuid.UUID {
+	c.server.t.Helper()
+	type page struct {
+		Items      []struct{ ID uuid.UUID }
+		NextCursor string
+	}
+	basePath, query, _ := strings.Cut(path, "?")
+	var itemIDs []uuid.UUID
+	for {
+		currentPage := Decode[page](c.Get("%s", path))
+		for _, item := range currentPage.Items {
+			itemIDs = append(itemIDs, item.ID)
+		}
+		if currentPage.NextCursor == "" {
+			return itemIDs
+		}
+		path = basePath + "?cursor=" + currentPage.NextCursor + "&" + query
+	}
 }
 
 // Delete sends a DELETE request to fmt.Sprintf(pathFormat, pathArguments...).

@@ -11,8 +11,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
-
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
@@ -22,6 +20,7 @@ import (
 	"tenfold/internal/database"
 	"tenfold/internal/httpapi"
 	"tenfold/internal/jobs"
+	"tenfold/internal/model"
 	"tenfold/internal/nail"
 	"tenfold/internal/realtime"
 	"tenfold/internal/services"
@@ -30,6 +29,9 @@ import (
 
 // maxConnectionCount keeps parallel test packages within PostgreSQL's default limit of 100 connections.
 const maxConnectionCount = 8
+
+// Day is 24 hours.
+const Day = 24 * time.Hour
 
 // StartTime is the initial time of each test: Monday 2027-06-07, 09:00 in the default salon's time zone.
 var StartTime = time.Date(2027, time.June, 7, 14, 0, 0, 0, time.UTC)
@@ -84,28 +86,19 @@ func Start(t testing.TB, modifiers ...func(*services.Dependencies)) *Server {
 	return server
 }
 
+// StartWithSalon is Start with one salon, edited by modifiers, and one customer.
+func StartWithSalon(t testing.TB, modifiers ...func(*model.Salon)) (*Server, *fixture.Salon, *model.User) {
+	t.Helper()
+	server := Start(t)
+	return server, server.CreateSalon(modifiers...), server.CreateCustomer()
+}
+
 // RunJobs runs every periodic job once.
 func (s *Server) RunJobs() {
 	s.t.Helper()
 	for _, job := range jobs.ListJobs(s.Services) {
 		require.NoError(s.t, job.Run(s.Context), job.Name)
 	}
-}
-
-// Reload returns the stored Row with rowID.
-func Reload[Row any](server *Server, rowID uuid.UUID) *Row {
-	server.t.Helper()
-	row, err := database.FindOne[Row](server.DB.Where("id = ?", rowID))
-	require.NoError(server.t, err)
-	return row
-}
-
-// CountRows returns the number of stored rows of type Row.
-func CountRows[Row any](server *Server) int {
-	server.t.Helper()
-	rowCount, err := database.CountRows[Row](server.DB)
-	require.NoError(server.t, err)
-	return rowCount
 }
 
 func openDatabase(t testing.TB, databaseURL string, clock *fake.Clock) *gorm.DB {

@@ -79,24 +79,26 @@ func (d *Deliverer) deliverNotification(ctx context.Context, row *model.Notifica
 	if row.User.DeletionRequestedAt != nil {
 		return nil
 	}
-	db := d.db.WithContext(ctx)
-	sessions, err := database.FindAll[model.Session](db.Where("user_id = ? AND push_token IS NOT NULL", row.UserID))
-	if err != nil {
+	settings, text := settingsByType[row.Type], RenderText(row, row.User.Language)
+	hasPushToken, err := d.pushToDevices(ctx, row.User, settings.category, text)
+	if err != nil || hasPushToken || !settings.hasMailFallback {
 		return err
 	}
-	settings := settingsByType[row.Type]
-	canPush := d.pushSender != nil && len(sessions) > 0
-	switch {
-	case canPush && isPushEnabled(row.User.PushPreferences, settings.category):
-		return d.pushToSessions(ctx, sessions, settings.category, RenderText(row, row.User.Language))
-	case !canPush && settings.hasMailFallback:
-		return enqueueBookingMail(db, row.User, RenderText(row, row.User.Language))
-	default:
-		return nil
-	}
+	return enqueueBookingMail(d.db.WithContext(ctx), row.User, text)
 }
 
-func (d *Deliverer) pushToSessions(ctx context.Context, sessions []model.Session, pushCategory category, text Text) error {
+// pushToDevices sends text to each device of recipient if pushCategory is enabled, and drops the invalid tokens.
+// It reports whether recipient still has a push token.
+func (d *Deliverer) pushToDevices(ctx context.Context, recipient *model.User, pushCategory category, text Text) (bool, error) {
+	if d.pushSender == nil {
+		return false, nil
+	}
+	db := d.db.WithContext(ctx)
+	sessions, err := database.FindAll[model.Session](db.Where("user_id = ? AND push_token IS NOT NULL", recipient.ID))
+	tokenCount := len(sessions)
+	if err != nil || !isPushEnabled(recipient.PushPreferences, pushCategory) {
+		return tokenCount > 0, err
+	}
 	var sendErrors []error
 	for _, session := range sessions {
 		err := d.pushSender.Send(ctx, PushMessage{
@@ -108,11 +110,12 @@ func (d *Deliverer) pushToSessions(ctx context.Context, sessions []model.Session
 			Link:     text.Link,
 		})
 		if errors.Is(err, ErrPushTokenInvalid) {
-			err = database.UpdateColumns(d.db.WithContext(ctx), &session, database.Columns{"push_token": nil})
+			tokenCount--
+			err = database.UpdateColumns(db, &session, database.Columns{"push_token": nil})
 		}
 		sendErrors = append(sendErrors, err)
 	}
-	return errors.Join(sendErrors...)
+	return tokenCount > 0, errors.Join(sendErrors...)
 }
 
 func enqueueBookingMail(db *gorm.DB, recipient *model.User, text Text) error {
