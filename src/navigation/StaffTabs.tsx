@@ -7,6 +7,7 @@ import { useVisitQueue } from '@/features/checkout/hooks/useStaffVisits';
 import { CheckinCodeScreen } from '@/features/checkout/screens/CheckinCodeScreen';
 import { CheckoutListScreen } from '@/features/checkout/screens/CheckoutListScreen';
 import { QueueScreen } from '@/features/checkout/screens/QueueScreen';
+import { SalonEditorScreen } from '@/features/salon-editor/screens/SalonEditorScreen';
 import { ScheduleScreen } from '@/features/schedule/screens/ScheduleScreen';
 import type { StaffTabRoutes } from '@/types/staffRoutes';
 
@@ -49,6 +50,11 @@ export function StaffTabs(): ReactElement {
         name="CheckinCode"
         component={CheckinCodeScreen}
         options={createTabOptions(t('common.tabs.checkinCode'), 'qr-code', 'qr-code-outline')}
+      />
+      <Tabs.Screen
+        name="SalonEditor"
+        component={SalonEditorScreen}
+        options={createTabOptions(t('common.tabs.salonEditor'), 'storefront', 'storefront-outline')}
       />
     </Tabs.Navigator>
   );

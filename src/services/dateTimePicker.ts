@@ -1,8 +1,8 @@
-/** The picker is open while it is mounted. */
+import type { ClockTime } from './api/schema';
+
+/** Selects a time on the 15-minute grid, independent of any time zone. The picker is open while it is mounted. */
 export interface DateTimePickerProps {
-  mode: 'date' | 'time' | 'datetime';
-  value: Date;
-  minimumDate?: Date;
-  onConfirm: (value: Date) => void;
+  time: ClockTime;
+  onConfirm: (time: ClockTime) => void;
   onCancel: () => void;
 }

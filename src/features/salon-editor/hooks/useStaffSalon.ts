@@ -9,6 +9,7 @@ import {
 import { useApi } from '@/services/api/ApiProvider';
 import { readBody } from '@/services/api/client';
 import type { Salon, SalonUpdate } from '@/services/api/schema';
+import { showSuccessToast } from '@/utils/feedback';
 
 const queryKey = ['salons', 'staff'] as const;
 
@@ -17,16 +18,18 @@ export function useStaffSalon(): UseQueryResult<Salon> {
   return useQuery({ queryKey, queryFn: () => readBody(api.GET('/staff/salon')) });
 }
 
-export function useUpdateSalon({ showsErrorInline = false } = {}): UseMutationResult<
-  Salon,
-  Error,
-  SalonUpdate
-> {
+export function useUpdateSalon(
+  successMessage: string,
+  { showsErrorInline = false } = {},
+): UseMutationResult<Salon, Error, SalonUpdate> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body) => readBody(api.PATCH('/staff/salon', { body })),
-    onSuccess: (salon) => queryClient.setQueryData(queryKey, salon),
+    onSuccess: (salon) => {
+      queryClient.setQueryData(queryKey, salon);
+      showSuccessToast(successMessage);
+    },
     meta: { showsErrorInline },
   });
 }
