@@ -7,8 +7,9 @@ export const browserPaymentBrowser: PaymentBrowser = {
       const frame = Object.assign(document.createElement('iframe'), { src: url, title: 'Payment page' });
       frame.style.cssText = 'position: fixed; inset: 0; z-index: 10000; width: 100%; height: 100%; border: 0';
       document.body.append(frame);
-      window.addEventListener('message', (event) => {
+      window.addEventListener('message', function handleMessage(event) {
         if (event.data !== 'payment-page-closed') return;
+        window.removeEventListener('message', handleMessage);
         frame.remove();
         resolve();
       });

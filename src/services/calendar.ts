@@ -6,6 +6,6 @@ export interface CalendarEvent {
 }
 
 export interface CalendarService {
-  /** Opens the system's event form, prefilled with `event`. */
-  openEventForm(event: CalendarEvent): Promise<void>;
+  /** Opens the system's event form, prefilled with `event`, unless the system needs a permission that is denied. */
+  openEventForm(event: CalendarEvent): Promise<'opened' | 'denied'>;
 }

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CodePanel } from '@/components/shared/CodePanel';
+import { SuccessLayout } from '@/components/shared/SuccessLayout';
+import { Text } from '@/components/shared/Text';
+import type { Payment } from '@/services/api/schema';
+import { formatCompactCents } from '@/utils/numberFormat';
+
+import { useGiftCard } from '../hooks/useGiftCards';
+import { useReturnToGiftCards } from '../hooks/useReturnToGiftCards';
+
+export function PurchaseSuccess({
+  payment: { giftCardId, amountCents, salon },
+}: {
+  payment: Payment;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const returnToGiftCards = useReturnToGiftCards();
+  const { data: giftCard } = useGiftCard(giftCardId);
+  return (
+    <SuccessLayout
+      figure={
+        <Text variant="balance" color="gold" align="center">
+          {formatCompactCents(amountCents)}
+        </Text>
+      }
+      title={t('giftCards.payment.paid.title')}
+      message={t('giftCards.payment.paid.message', { salon: salon.name })}
+      primaryAction={{
+        label: t('giftCards.send.title'),
+        onPress: () => navigation.navigate('SendGiftCard', { giftCardId }),
+      }}
+      secondaryAction={{ label: t('common.done'), onPress: returnToGiftCards }}
+    >
+      {giftCard && <CodePanel code={giftCard.code} />}
+    </SuccessLayout>
+  );
+}

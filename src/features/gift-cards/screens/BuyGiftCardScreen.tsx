@@ -1,0 +1,110 @@
+import { useFormik } from 'formik';
+import { t as translate } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { object, string } from 'yup';
+
+import { QueryScreen } from '@/components/feedback/QueryScreen';
+import { ActionBar } from '@/components/shared/ActionBar';
+import { Button } from '@/components/shared/Button';
+import { FormTextField } from '@/components/shared/FormTextField';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { ScrollContent } from '@/components/shared/ScrollContent';
+import { SectionHeader } from '@/components/shared/SectionHeader';
+import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { Text } from '@/components/shared/Text';
+import { useSalon } from '@/features/salons/hooks/useSalons';
+import type { Payment } from '@/services/api/schema';
+import type { ScreenProps } from '@/types/routes';
+import { parseCents } from '@/utils/parseCents';
+
+import { GiftCardFace } from '../components/GiftCardFace';
+import { useOpenPaymentPage, usePurchaseGiftCard } from '../hooks/usePayment';
+
+const MIN_AMOUNT_CENTS = 2500;
+const MAX_AMOUNT_CENTS = 50_000;
+const presetOptions = ['25', '50', '75', '100'].map((value) => ({ value, label: `$${value}` }));
+
+const purchaseSchema = object({
+  amount: string().test(
+    'amount',
+    () => translate('giftCards.buy.amountError'),
+    (text = '') => {
+      const amountCents = parseCents(text) ?? 0;
+      return amountCents >= MIN_AMOUNT_CENTS && amountCents <= MAX_AMOUNT_CENTS;
+    },
+  ),
+});
+
+export function BuyGiftCardScreen({ navigation, route }: ScreenProps<'BuyGiftCard'>): ReactElement {
+  const { t } = useTranslation();
+  const { salonId } = route.params;
+  const purchaseGiftCard = usePurchaseGiftCard();
+  const openPaymentPage = useOpenPaymentPage();
+  const title = t('giftCards.buy.title');
+
+  function collectPayment(payment: Payment): void {
+    openPaymentPage.mutate(payment, {
+      onSuccess: () => navigation.navigate('Payment', { paymentId: payment.id }),
+    });
+  }
+
+  const form = useFormik({
+    initialValues: { amount: '50' },
+    validationSchema: purchaseSchema,
+    onSubmit: ({ amount }) => {
+      Keyboard.dismiss();
+      purchaseGiftCard.mutate(
+        { salonId, amountCents: parseCents(amount) ?? 0 },
+        { onSuccess: collectPayment },
+      );
+    },
+  });
+
+  return (
+    <QueryScreen query={useSalon(salonId)} title={title} skeletonHeights={[176, 32, 44, 80]}>
+      {(salon) => (
+        <Screen>
+          <ScreenHeader title={title} />
+          <ScrollContent>
+            <GiftCardFace
+              salon={{ ...salon, photo: salon.photos[0] }}
+              label={t('giftCards.detail.title')}
+              amountCents={parseCents(form.values.amount) ?? 0}
+            />
+            <SectionHeader title={t('giftCards.buy.heading')} />
+            <SegmentedControl
+              options={presetOptions}
+              selectedValue={form.values.amount}
+              onSelect={(amount) => void form.setFieldValue('amount', amount)}
+            />
+            <FormTextField
+              form={form}
+              name="amount"
+              label={t('giftCards.buy.amount')}
+              hint={t('giftCards.buy.amountHint')}
+              prefix="$"
+              inputMode="decimal"
+              maxLength={9}
+              selectTextOnFocus
+            />
+            <Text variant="caption" color="onSurfaceVariant">
+              {t('giftCards.buy.explanation')} {t('giftCards.terms')}
+            </Text>
+          </ScrollContent>
+          <ActionBar>
+            <Button
+              icon="lock-closed-outline"
+              label={t('giftCards.buy.submit')}
+              isPending={purchaseGiftCard.isPending || openPaymentPage.isPending}
+              requiresNetwork
+              onPress={form.handleSubmit}
+            />
+          </ActionBar>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

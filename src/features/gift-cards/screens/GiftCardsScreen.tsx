@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ActionBar } from '@/components/shared/ActionBar';
+import { Button } from '@/components/shared/Button';
+import { QueryList } from '@/components/shared/QueryList';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { Text } from '@/components/shared/Text';
+import { usePreference } from '@/services/preferences';
+import type { ScreenProps } from '@/types/routes';
+
+import { GiftCardListItem } from '../components/GiftCardListItem';
+import { OpenPaymentCard } from '../components/OpenPaymentCard';
+import { useGiftCards } from '../hooks/useGiftCards';
+import { openPaymentIdPreference } from '../hooks/usePayment';
+
+export function GiftCardsScreen({ navigation }: ScreenProps<'GiftCards'>): ReactElement {
+  const { t } = useTranslation();
+  const giftCardsQuery = useGiftCards();
+  const [openPaymentId] = usePreference(openPaymentIdPreference);
+  const terms = (
+    <Text variant="caption" color="onSurfaceVariant" align="center">
+      {t('giftCards.terms')}
+    </Text>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('giftCards.title')} />
+      <QueryList
+        query={giftCardsQuery}
+        rowHeight={236}
+        renderItem={({ item }) => <GiftCardListItem giftCard={item} />}
+        ListHeaderComponent={openPaymentId ? <OpenPaymentCard paymentId={openPaymentId} /> : null}
+        {...(!giftCardsQuery.hasNextPage && { ListFooterComponent: terms })}
+        emptyState={
+          <EmptyState
+            icon="gift"
+            title={t('giftCards.list.emptyTitle')}
+            message={t('giftCards.list.emptyMessage')}
+          />
+        }
+      />
+      <ActionBar>
+        <Button
+          icon="add"
+          label={t('giftCards.buy.title')}
+          requiresNetwork
+          onPress={() => navigation.navigate('SelectGiftCardSalon')}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

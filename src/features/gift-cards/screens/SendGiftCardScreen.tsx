@@ -1,0 +1,101 @@
+import { useFormik } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { object } from 'yup';
+
+import { QueryScreen } from '@/components/feedback/QueryScreen';
+import { ActionBar } from '@/components/shared/ActionBar';
+import { Button } from '@/components/shared/Button';
+import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { DiscardGuard } from '@/components/shared/DiscardGuard';
+import { FormTextField } from '@/components/shared/FormTextField';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { ScrollContent } from '@/components/shared/ScrollContent';
+import { SuccessLayout } from '@/components/shared/SuccessLayout';
+import type { ScreenProps } from '@/types/routes';
+import { formatCents } from '@/utils/numberFormat';
+import { emailSchema } from '@/utils/validation';
+
+import { GiftCardFace } from '../components/GiftCardFace';
+import { useGiftCard, useTransferGiftCard } from '../hooks/useGiftCards';
+import { useReturnToGiftCards } from '../hooks/useReturnToGiftCards';
+
+const MAX_MESSAGE_LENGTH = 300;
+const transferSchema = object({ email: emailSchema });
+
+export function SendGiftCardScreen({ route }: ScreenProps<'SendGiftCard'>): ReactElement {
+  const { t } = useTranslation();
+  const { giftCardId } = route.params;
+  const giftCardQuery = useGiftCard(giftCardId);
+  const transferGiftCard = useTransferGiftCard(giftCardId);
+  const returnToGiftCards = useReturnToGiftCards();
+  const [isConfirmOpen, setIsConfirmOpen] = useState(false);
+  const form = useFormik({
+    initialValues: { email: '', message: '' },
+    validationSchema: transferSchema,
+    onSubmit: () => {
+      Keyboard.dismiss();
+      transferGiftCard.reset();
+      setIsConfirmOpen(true);
+    },
+  });
+  const email = form.values.email.trim();
+  const title = t('giftCards.send.title');
+
+  if (transferGiftCard.isSuccess) {
+    return (
+      <SuccessLayout
+        title={t('giftCards.send.successTitle')}
+        message={t('giftCards.send.successMessage', { email })}
+        primaryAction={{ label: t('common.done'), onPress: returnToGiftCards }}
+      />
+    );
+  }
+
+  return (
+    <QueryScreen query={giftCardQuery} title={title} skeletonHeights={[176, 80, 116]}>
+      {({ salon, balanceCents }) => (
+        <Screen>
+          <ScreenHeader title={title} />
+          <ScrollContent>
+            <GiftCardFace salon={salon} label={t('giftCards.detail.title')} amountCents={balanceCents} />
+            <FormTextField
+              form={form}
+              name="email"
+              label={t('giftCards.send.email')}
+              hint={t('giftCards.send.emailHint')}
+              icon="mail-outline"
+              inputMode="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+            <FormTextField
+              form={form}
+              name="message"
+              label={t('giftCards.send.message')}
+              placeholder={t('giftCards.send.messagePlaceholder')}
+              maxLength={MAX_MESSAGE_LENGTH}
+              multiline
+            />
+          </ScrollContent>
+          <ActionBar>
+            <Button label={t('common.continue')} requiresNetwork onPress={form.handleSubmit} />
+          </ActionBar>
+          {isConfirmOpen && (
+            <ConfirmSheet
+              title={t('giftCards.send.confirmTitle', { amount: formatCents(balanceCents) })}
+              message={t('giftCards.send.confirmMessage', { email })}
+              confirmLabel={t('giftCards.send.confirm')}
+              mutation={transferGiftCard}
+              onConfirm={() => transferGiftCard.mutate({ ...form.values, email })}
+              onClose={() => setIsConfirmOpen(false)}
+            />
+          )}
+          <DiscardGuard hasUnsavedEdits={form.dirty} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SkeletonBlocks } from '@/components/feedback/Skeleton';
+import { Carousel } from '@/components/shared/Carousel';
+import { Column } from '@/components/shared/Layout';
+import { SectionHeader } from '@/components/shared/SectionHeader';
+import { OfferCard } from '@/features/offers/components/OfferCard';
+import { useOffers } from '@/features/offers/hooks/useOffers';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
+
+export function OffersSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cardWidth = useIsNarrowLayout() ? 256 : 216;
+  const { data: offers = [], isLoading } = useOffers();
+  if (offers.length === 0) return isLoading ? <SkeletonBlocks heights={[28, 200]} /> : null;
+  return (
+    <Column gap="md">
+      <SectionHeader
+        title={t('home.offers')}
+        action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Offers') }}
+      />
+      <Carousel
+        items={offers}
+        itemWidth={cardWidth}
+        renderItem={(offer) => (
+          <OfferCard
+            offer={offer}
+            onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+          />
+        )}
+      />
+    </Column>
+  );
+}

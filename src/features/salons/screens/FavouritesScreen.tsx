@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryList } from '@/components/shared/QueryList';
+import { Screen } from '@/components/shared/Screen';
+import { ScreenHeader } from '@/components/shared/ScreenHeader';
+
+import { FindSalonButton } from '../components/FindSalonButton';
+import { SALON_CARD_HEIGHT, SalonCard } from '../components/SalonCard';
+import { useSalons } from '../hooks/useSalons';
+
+export function FavouritesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const favouritesQuery = useSalons({ filters: ['favourites'] });
+  return (
+    <Screen>
+      <ScreenHeader title={t('salons.favourites.title')} />
+      <QueryList
+        query={favouritesQuery}
+        rowHeight={SALON_CARD_HEIGHT}
+        renderItem={({ item }) => <SalonCard salon={item} />}
+        emptyState={
+          <EmptyState
+            icon="heart"
+            title={t('salons.favourites.emptyTitle')}
+            message={t('salons.favourites.emptyMessage')}
+          >
+            <FindSalonButton />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
