@@ -10,6 +10,7 @@ CREATE TABLE points_entries (
     UNIQUE (ref_id, reason)
 );
 CREATE INDEX ON points_entries (user_id, created_at, id);
+CREATE INDEX ON points_entries (salon_id, created_at);
 
 CREATE TABLE vouchers (
     id            uuid PRIMARY KEY,

@@ -30,6 +30,7 @@ CREATE TABLE gift_cards (
     CHECK ((status = 'active') = (balance_cents > 0))
 );
 CREATE INDEX ON gift_cards (owner_id, created_at, id);
+CREATE INDEX ON gift_cards (salon_id);
 CREATE INDEX ON gift_cards (sender_id) WHERE sender_id IS NOT NULL;
 CREATE INDEX ON gift_cards (created_at) WHERE status = 'pending_payment';
 

@@ -36,8 +36,8 @@ type StripeProcessor struct {
 
 // NewStripeProcessor validates config and returns a processor. It makes no request.
 func NewStripeProcessor(config Config) (*StripeProcessor, error) {
-	if config.WebhookSecret == "" || !strings.HasPrefix(config.PublicURL, "https://") {
-		return nil, errors.New("STRIPE_SECRET_KEY requires STRIPE_WEBHOOK_SECRET and an https PUBLIC_URL")
+	if config.SecretKey == "" || config.WebhookSecret == "" || !strings.HasPrefix(config.PublicURL, "https://") {
+		return nil, errors.New("the card processor requires STRIPE_SECRET_KEY, STRIPE_WEBHOOK_SECRET and an https PUBLIC_URL")
 	}
 	backends := stripe.NewBackendsWithConfig(&stripe.BackendConfig{
 		URL:               &config.APIURL,
