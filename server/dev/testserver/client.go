@@ -120,7 +120,7 @@ func (c *Client) Send(method, path string, body []byte) *Response {
 	request := httptest.NewRequestWithContext(c.server.Context, method, path, bytes.NewReader(body))
 	request.Header = c.header.Clone()
 	recorder := httptest.NewRecorder()
-	c.server.router.ServeHTTP(recorder, request)
+	c.server.Handler.ServeHTTP(recorder, request)
 
 	response := &Response{t: c.server.t, Status: recorder.Code, Header: recorder.Header(), Body: recorder.Body.Bytes()}
 	assert.NoError(c.server.t, validateResponse(request, response), "%s %s", method, path)

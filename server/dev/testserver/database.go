@@ -17,8 +17,8 @@ import (
 	"tenfold/migrations"
 )
 
-// CreateDatabase returns the URL of a migrated database for one test, cloned from a shared template.
-func CreateDatabase(t testing.TB) string {
+// createDatabase returns the URL of a migrated database for one test, cloned from a shared template.
+func createDatabase(t testing.TB) string {
 	t.Helper()
 	serverURL, err := environment.GetDatabaseURL("")
 	require.NoError(t, err)

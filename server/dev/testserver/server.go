@@ -43,13 +43,20 @@ type Server struct {
 	Mailbox      *fake.Mailbox
 	PushRecorder *fake.PushRecorder
 	ObjectStore  fake.DirectoryStore
+	// Handler receives the requests of each Client.
+	Handler http.Handler
 
-	t      testing.TB
-	router http.Handler
+	t testing.TB
 }
 
 // Start returns a Server that lasts until the test ends. Each of modifiers can replace a dependency.
 func Start(t testing.TB, modifiers ...func(*services.Dependencies)) *Server {
+	t.Helper()
+	return StartOnDatabase(t, createDatabase(t), modifiers...)
+}
+
+// StartOnDatabase is Start on the migrated database at databaseURL.
+func StartOnDatabase(t testing.TB, databaseURL string, modifiers ...func(*services.Dependencies)) *Server {
 	t.Helper()
 	slog.SetLogLoggerLevel(slog.LevelWarn)
 	clock := fake.NewClock(StartTime)
@@ -60,7 +67,7 @@ func Start(t testing.TB, modifiers ...func(*services.Dependencies)) *Server {
 			CardProcessor: fake.NewCardProcessor(clock.Now),
 			Fail:          func(err error) { require.NoError(t, err) },
 		},
-		DatabaseURL:  CreateDatabase(t),
+		DatabaseURL:  databaseURL,
 		Mailbox:      &fake.Mailbox{},
 		PushRecorder: &fake.PushRecorder{},
 		ObjectStore:  fake.DirectoryStore{Directory: t.TempDir()},
@@ -82,7 +89,7 @@ func Start(t testing.TB, modifiers ...func(*services.Dependencies)) *Server {
 
 	router, err := httpapi.NewRouter(server.Services, realtime.NewHub(server.DatabaseURL), nil)
 	require.NoError(t, err)
-	server.router = router
+	server.Handler = router
 	return server
 }
 

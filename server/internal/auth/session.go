@@ -30,6 +30,11 @@ func (s *Service) CreateSession(ctx context.Context, userID uuid.UUID) (string, 
 	if err := s.db.WithContext(ctx).Create(&session).Error; err != nil {
 		return "", fmt.Errorf("create session for user %s: %w", userID, err)
 	}
+	return s.SignToken(session)
+}
+
+// SignToken returns the token of session. It holds only the session's ID and expiry.
+func (s *Service) SignToken(session model.Session) (string, error) {
 	claims := jwt.RegisteredClaims{ID: session.ID.String(), ExpiresAt: jwt.NewNumericDate(session.ExpiresAt)}
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.tokenKey)
 }

@@ -84,7 +84,9 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	for _, topic := range message.Topics {
-		sendEvent(h.subscriptionsByTopic[topic], message.Event)
+		for _, subscriber := range h.subscriptionsByTopic[topic] {
+			subscriber.sendEvent(message.Event)
+		}
 	}
 	return nil
 }
@@ -94,18 +96,22 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 func (h *Hub) HandleBacklog(context.Context, string, *pgx.Conn) error {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	distinctSubscribers := map[*subscription]bool{}
 	for _, subscriptions := range h.subscriptionsByTopic {
-		sendEvent(subscriptions, Event{Type: Connected})
+		for _, subscriber := range subscriptions {
+			distinctSubscribers[subscriber] = true
+		}
+	}
+	for subscriber := range distinctSubscribers {
+		subscriber.sendEvent(Event{Type: Connected})
 	}
 	return nil
 }
 
-func sendEvent(subscriptions []*subscription, event Event) {
-	for _, subscriber := range subscriptions {
-		select {
-		case subscriber.events <- event:
-		default:
-			subscriber.onOverflow()
-		}
+func (s *subscription) sendEvent(event Event) {
+	select {
+	case s.events <- event:
+	default:
+		s.onOverflow()
 	}
 }
