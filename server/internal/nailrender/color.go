@@ -49,6 +49,13 @@ func (c linearColor) scale(factor float64) linearColor {
 	return linearColor{c[0] * factor, c[1] * factor, c[2] * factor}
 }
 
+// darken removes the fraction amount of the light. Light that skin scatters into a shadow is red,
+// so red falls least; a neutral shadow looks like a grey outline.
+func (c linearColor) darken(amount float64) linearColor {
+	const redShare = 0.75
+	return c.multiply(linearColor{1 - redShare*amount, 1 - amount, 1 - amount})
+}
+
 func (c linearColor) blend(other linearColor, fraction float64) linearColor {
 	return c.scale(1 - fraction).add(other.scale(fraction))
 }

@@ -18,6 +18,7 @@ const (
 	skinExponent           = 0.15
 	referenceSkinLuminance = 0.42
 	minExposureGain        = 0.35
+	maxExposureGain        = 1.12
 	// A finger in shadow gets a darker nail than the others, within these factors.
 	minFingerGain, maxFingerGain = 0.7, 1.15
 )
@@ -75,7 +76,7 @@ func estimateLightColor(whiteLuminance float64, skin linearColor) linearColor {
 	for channel := range tint {
 		tint[channel] = geometry.Clamp(math.Pow(skin[channel]/skinLuminance/neutralSkinChroma[channel], tintExponent), minTint, maxTint)
 	}
-	return tint.scale(geometry.Clamp(exposureGain, minExposureGain, 1))
+	return tint.scale(geometry.Clamp(exposureGain, minExposureGain, maxExposureGain))
 }
 
 // sampleSkin returns the mean colour on the left (side -1) or right (side 1) of the finger of box.

@@ -43,7 +43,7 @@ func RenderNails(photo *image.RGBA, boxes []nail.Box, manicure Manicure) *image.
 	random := rand.New(rand.NewPCG(0, 0))
 	for index, light := range estimateLighting(photo, boxes) {
 		newLayer(boxes[index], manicure, light).forEachFragment(canvas.Rect, func(x, y int, result fragment) {
-			background := decodeColor(canvas.RGBAAt(x, y)).scale(1 - result.shadowOpacity)
+			background := decodeColor(canvas.RGBAAt(x, y)).darken(result.shadowOpacity)
 			grain := geometry.Interpolate(1-grainAmplitude, 1+grainAmplitude, random.Float64())
 			canvas.SetRGBA(x, y, color.RGBA(background.blend(result.color.scale(grain), result.alpha).encode(1)))
 		})

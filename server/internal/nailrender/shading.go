@@ -45,16 +45,16 @@ type surfacePoint struct {
 // shadePolish returns the colour of polish at point under light.
 func shadePolish(polish linearColor, point surfacePoint, light lighting) linearColor {
 	specular := calculateSpecular(point, light)
-	return polish.scale(calculateDiffuse(point, light)).add(linearColor{specular, specular, specular}).multiply(light.color)
+	diffuse := polish.scale(calculateDiffuse(point, light)).darken(rimDarkening * smoothstep(-rimWidth, 0, point.distance))
+	return diffuse.add(linearColor{specular, specular, specular}).multiply(light.color)
 }
 
 func calculateDiffuse(point surfacePoint, light lighting) float64 {
 	tilt := sideSlope * point.side
 	incidenceCosine := tilt*light.side + math.Sqrt((1-tilt*tilt)*(1-light.side*light.side))
 	cylinder := geometry.Interpolate(ambientShare, 1, max(incidenceCosine, 0))
-	rim := 1 - rimDarkening*smoothstep(-rimWidth, 0, point.distance)
 	arch := 1 - archFalloff*geometry.Square(point.progress-archApex)
-	return cylinder * rim * arch
+	return cylinder * arch
 }
 
 func calculateSpecular(point surfacePoint, light lighting) float64 {
