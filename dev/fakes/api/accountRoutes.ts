@@ -29,5 +29,14 @@ export function registerAccountRoutes(server: FakeApiServer, role: User['role'])
   server.setHandler('DELETE /auth/session', () => undefined);
   server.setHandler('GET /me', () => tables.user);
   server.setHandler('PATCH /me', ({ body }) => Object.assign(tables.user, body));
+  server.setHandler('DELETE /me', () => undefined);
+  server.setHandler('GET /me/deletion-preview', () => ({
+    pointsBalance: 1240,
+    voucherCount: 1,
+    voucherValueCents: 1000,
+    giftCardCount: 2,
+    giftCardBalanceCents: 8600,
+    futureBookingCount: 1,
+  }));
   return tables;
 }
