@@ -38,7 +38,6 @@ export function useCreateCheckout(): UseMutationResult<Checkout, Error, Checkout
   return useIdempotentMutation({
     mutationFn: (body: CheckoutRequest, header) =>
       readBody(api.POST('/staff/checkouts', { params: { header }, body })),
-    onSuccess: playSuccessHaptic,
   });
 }
 

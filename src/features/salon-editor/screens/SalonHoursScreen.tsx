@@ -6,7 +6,7 @@ import { EditorForm } from '@/components/shared/EditorForm';
 import { Text } from '@/components/shared/Text';
 import type { WeeklyHours } from '@/services/api/schema';
 import { showSuccessToast } from '@/utils/feedback';
-import { formatWeekday, type Weekday, weekdays } from '@/utils/weekdays';
+import { formatWeekday, type Weekday, weekdays } from '../utils/weekdays';
 
 import { DayHoursCard } from '../components/DayHoursCard';
 import { StaffSalonScreen } from '../components/StaffSalonScreen';

@@ -5,37 +5,31 @@ import { Avatar } from '@/components/shared/Avatar';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { usePhoneCall } from '@/features/salons/hooks/usePhoneCall';
 import type { StaffBooking } from '@/services/api/schema';
-import { useServices } from '@/services/ServicesContext';
-import { showToast } from '@/utils/feedback';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { BookingDesignImage } from './BookingDesignImage';
 import { formatCustomerName, formatVisitCount } from '../utils/customerLabels';
 
 export function BookingCustomerCard({ booking }: { booking: StaffBooking }): ReactElement {
   const { t } = useTranslation();
-  const { links } = useServices();
   const { customerName, customerPhone, design } = booking;
-
-  function handleCall(): void {
-    links
-      .openUrl(`tel:+1${customerPhone.replace(/\D/g, '')}`)
-      .catch(() => showToast({ type: 'error', title: t('schedule.booking.callFailed') }));
-  }
+  const callCustomer = usePhoneCall(customerPhone);
 
   return (
     <ListCard>
       <ListRow
         leading={<Avatar name={customerName} size={52} />}
         title={formatCustomerName(customerName)}
-        subtitle={[formatVisitCount(booking), customerPhone].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(formatVisitCount(booking), customerPhone)}
         trailing={
           customerPhone !== '' && (
             <IconButton
               variant="tonal"
               icon="call-outline"
               label={t('schedule.booking.call', { name: customerName })}
-              onPress={handleCall}
+              onPress={callCustomer}
             />
           )
         }
@@ -44,11 +38,11 @@ export function BookingCustomerCard({ booking }: { booking: StaffBooking }): Rea
         <ListRow
           leading={<BookingDesignImage design={design} />}
           title={design.name}
-          subtitle={[
+          subtitle={joinDetails(
             t('schedule.booking.look'),
             t(`common.nailShape.${design.shape}`),
             t(`common.nailLength.${design.length}`),
-          ].join(' · ')}
+          )}
         />
       )}
     </ListCard>

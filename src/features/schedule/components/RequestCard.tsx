@@ -8,6 +8,7 @@ import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import type { StaffBooking } from '@/services/api/schema';
 import { formatDate, formatTimeRange } from '@/utils/dateFormat';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { BookingDesignImage } from './BookingDesignImage';
 import { RequestActions } from './RequestActions';
@@ -16,11 +17,11 @@ import { formatCustomerName, formatVisitCount } from '../utils/customerLabels';
 export function RequestCard({ booking }: { booking: StaffBooking }): ReactElement {
   const navigation = useNavigation();
   const { customerName, serviceName, localStart, localEnd, design, note } = booking;
-  const details = [
+  const details = joinDetails(
     formatDate(localStart.date, 'short'),
     formatTimeRange(localStart, localEnd),
     formatVisitCount(booking),
-  ];
+  );
 
   return (
     <Card gap="md">
@@ -30,7 +31,7 @@ export function RequestCard({ booking }: { booking: StaffBooking }): ReactElemen
           <Column flex={1}>
             <Text variant="subtitle">{`${formatCustomerName(customerName)} · ${serviceName}`}</Text>
             <Text variant="caption" color="onSurfaceVariant">
-              {details.join(' · ')}
+              {details}
             </Text>
             {note !== '' && (
               <Text variant="caption" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import type { WeeklyHours } from '@/services/api/schema';
 
-import { formatDate } from './dateFormat';
+import { formatDate } from '@/utils/dateFormat';
 
 export type Weekday = keyof WeeklyHours;
 
