@@ -19,6 +19,7 @@ CREATE TABLE salons (
     lng                double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
     timezone           text NOT NULL,
     hours              jsonb NOT NULL,
+    closures           jsonb NOT NULL,
     photo_ids          jsonb NOT NULL,
     slot_capacity      integer NOT NULL CHECK (slot_capacity >= 1),
     auto_confirm       boolean NOT NULL,
@@ -32,15 +33,6 @@ CREATE TABLE salons (
 CREATE INDEX ON salons USING gist (position);
 CREATE INDEX ON salons USING gin (search_vector);
 CREATE INDEX ON salons (name, id);
-
-CREATE TABLE salon_closures (
-    id         uuid PRIMARY KEY,
-    salon_id   uuid NOT NULL REFERENCES salons,
-    start_date date NOT NULL,
-    end_date   date NOT NULL CHECK (end_date >= start_date),
-    created_at timestamptz NOT NULL
-);
-CREATE INDEX ON salon_closures (salon_id, end_date);
 
 CREATE TABLE services (
     id           uuid PRIMARY KEY,

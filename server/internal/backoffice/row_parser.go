@@ -52,6 +52,7 @@ func (p *rowParser) parseSalon() model.Salon {
 		PaymentAccountID: p.parsePaymentAccountID(),
 		Hours:            model.WeeklyHours{},
 		PhotoIDs:         []uuid.UUID{},
+		Closures:         []model.SalonClosure{},
 		SlotCapacity:     1,
 		Active:           true,
 	}

@@ -86,7 +86,7 @@ func (c *Calendar) listGridSlots(date civil.Date) []salon.Interval {
 	if !isOpen || !c.Salon.Active {
 		return nil
 	}
-	var slots []salon.Interval
+	slots := make([]salon.Interval, 0, max(hours.EndAt.Sub(hours.StartAt)/slotStep, 0))
 	for startAt := hours.StartAt; !startAt.Add(c.Duration).After(hours.EndAt); startAt = startAt.Add(slotStep) {
 		if !startAt.Before(c.earliestStart) && !startAt.After(c.latestStart) {
 			slots = append(slots, salon.Interval{StartAt: startAt, EndAt: startAt.Add(c.Duration)})

@@ -113,6 +113,6 @@ func (s *Service) listStaffBookings(ctx context.Context, salonID uuid.UUID, cond
 		Select(`bookings.*, (SELECT count(*) FROM visits
 			WHERE visits.user_id = bookings.user_id AND visits.salon_id = bookings.salon_id AND visits.status = 'approved'
 		) AS visit_count`).
-		Preload("Salon", salon.PreloadClosures).Preload("User").Preload("Visit").
+		Preload("Salon").Preload("User").Preload("Visit").
 		Where("salon_id = ?", salonID).Where(condition).Order("start_at, id"))
 }

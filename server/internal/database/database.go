@@ -30,7 +30,7 @@ func Connect(ctx context.Context, databaseURL string) (*sql.DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUTCTimestamps))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	if err := pool.PingContext(ctx); err != nil {
@@ -40,8 +40,14 @@ func Connect(ctx context.Context, databaseURL string) (*sql.DB, error) {
 	return pool, nil
 }
 
-// registerUTCTimestamps makes connection scan timestamptz in UTC instead of the host's time zone.
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
+	// uuid.UUID binds as a string, for which pgx's binary format takes a slow fallback path.
+	connection.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "uuid",
+		OID:   pgtype.UUIDOID,
+		Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}},
+	})
+	// The default codec scans timestamptz in the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -1,24 +1,13 @@
 package discovery
 
 import (
-	"slices"
-	"time"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"tenfold/internal/booking"
 	"tenfold/internal/database"
 	"tenfold/internal/model"
 	"tenfold/internal/offer"
 	"tenfold/internal/salon"
-)
-
-const (
-	nextSlotSearchDays = 7
-	maxNextSlotCount   = 3
-	// minNextSlotSpacing makes the suggested slots distinct choices instead of consecutive grid steps.
-	minNextSlotSpacing = time.Hour
 )
 
 // SearchResult is a salon as its card shows it. NextSlots are free slots for CheapestService.
@@ -63,42 +52,8 @@ func buildResults(db *gorm.DB, userID uuid.UUID, salons []model.Salon) ([]Search
 	if err != nil {
 		return nil, err
 	}
-	now := db.NowFunc()
-	window := salon.Interval{StartAt: now, EndAt: now.AddDate(0, 0, nextSlotSearchDays+1)}
-	occupancyBySalon, err := booking.ListOccupancy(db, window, salonIDs...)
-	if err != nil {
-		return nil, err
+	for _, salonID := range favouriteIDs {
+		resultsBySalon[salonID].IsFavourite = true
 	}
-	for salonID, result := range resultsBySalon {
-		result.IsFavourite = slices.Contains(favouriteIDs, salonID)
-		result.NextSlots = findNextSlots(result, occupancyBySalon[salonID], now)
-	}
-	return results, nil
-}
-
-// findNextSlots returns free slots on the first of the next nextSlotSearchDays dates that has any.
-func findNextSlots(result *SearchResult, occupancy []salon.Interval, now time.Time) []salon.Interval {
-	if result.CheapestService == nil {
-		return nil
-	}
-	calendar := booking.NewCustomerCalendar(result.Salon, result.CheapestService.Duration(), now)
-	calendar.Occupancy = occupancy
-	today := result.Salon.GetLocalDate(now)
-	for dayOffset := range nextSlotSearchDays {
-		if freeSlots := calendar.ListFreeSlots(today.AddDays(dayOffset)); len(freeSlots) > 0 {
-			return selectSpacedSlots(freeSlots)
-		}
-	}
-	return nil
-}
-
-func selectSpacedSlots(freeSlots []salon.Interval) []salon.Interval {
-	selectedSlots := []salon.Interval{freeSlots[0]}
-	for _, slot := range freeSlots {
-		previousSlot := selectedSlots[len(selectedSlots)-1]
-		if len(selectedSlots) < maxNextSlotCount && slot.StartAt.Sub(previousSlot.StartAt) >= minNextSlotSpacing {
-			selectedSlots = append(selectedSlots, slot)
-		}
-	}
-	return selectedSlots
+	return results, assignNextSlots(db, resultsBySalon)
 }

@@ -13,14 +13,15 @@ import (
 )
 
 // openNowCondition is the SQL form of salon.GetOpenStatus(...).IsOpen at the instant that it binds.
-// HH:MM strings compare in time order.
+// The HH:MM and YYYY-MM-DD strings compare in time order.
 const openNowCondition = `EXISTS (
 	SELECT FROM timezone(salons.timezone, CAST(? AS timestamptz)) AS local_now,
 		jsonb_extract_path(hours, to_char(local_now, 'FMday')) AS today_hours
 	WHERE to_char(local_now, 'HH24:MI') >= today_hours ->> 'open'
 		AND to_char(local_now, 'HH24:MI') < today_hours ->> 'close'
 		AND NOT EXISTS (
-			SELECT FROM salon_closures WHERE salon_id = salons.id AND CAST(local_now AS date) BETWEEN start_date AND end_date))`
+			SELECT FROM jsonb_array_elements(closures) AS closure
+			WHERE to_char(local_now, 'YYYY-MM-DD') BETWEEN closure ->> 'startDate' AND closure ->> 'endDate'))`
 
 // Filter selects active salons. Each field that is set narrows the result, and Origin sorts it nearest first.
 type Filter struct {
@@ -68,7 +69,7 @@ func findSalonPage(db, matchingSalons *gorm.DB, origin *salon.Position, cursor *
 		Column: "name",
 		GetKey: func(row model.Salon) (string, uuid.UUID) { return row.Name, row.ID },
 	}
-	return byName.FindPage(salon.PreloadClosures(matchingSalons), cursor)
+	return byName.FindPage(matchingSalons, cursor)
 }
 
 type salonWithDistance struct {
@@ -94,7 +95,7 @@ func findNearestPage(db, matchingSalons *gorm.DB, origin salon.Position, cursor 
 		Column: "distance",
 		GetKey: func(row salonWithDistance) (float64, uuid.UUID) { return row.Distance, row.ID },
 	}
-	distancePage, err := byDistance.FindPage(salon.PreloadClosures(nearestSalons), nil)
+	distancePage, err := byDistance.FindPage(nearestSalons, nil)
 	page := pagination.Page[model.Salon]{NextCursor: distancePage.NextCursor}
 	for _, row := range distancePage.Items {
 		page.Items = append(page.Items, row.Salon)

@@ -134,6 +134,16 @@ func TestSearchResultSuggestsOnlyFreeSlots(t *testing.T) {
 	assert.Equal(t, "11:00", results.Items[0].NextSlots[0].LocalStart.Time)
 }
 
+func TestSearchResultSuggestsFreeSlotsAfterClosedDays(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	server.SignIn(salon.Staff).Post("/staff/closures", Body{"startDate": "2027-06-07", "endDate": "2027-06-11"}).RequireSuccess()
+	server.CreateBooking(customer, salon.Service, server.GetLocalInstant(salon, 5, 9, 0))
+
+	results := Decode[openapi.SalonSearchResultList](server.SignIn(customer).Get("/salons"))
+
+	assert.Equal(t, server.GetLocalInstant(salon, 5, 10, 0), results.Items[0].NextSlots[0].StartAt)
+}
+
 func TestAddFavouriteTwiceStoresItOnce(t *testing.T) {
 	server, salon, customer := StartWithSalon(t)
 	server.CreateSalon()

@@ -4,7 +4,6 @@ package discovery
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -41,10 +40,7 @@ func (s *Service) GetSalonDetail(ctx context.Context, viewer *model.User, salonI
 	if err != nil {
 		return nil, err
 	}
-	today := foundSalon.GetLocalDate(db.NowFunc())
-	foundSalon.Closures = slices.DeleteFunc(foundSalon.Closures, func(closure model.SalonClosure) bool {
-		return closure.EndDate.Before(today)
-	})
+	salon.RemoveEndedClosures(foundSalon, db.NowFunc())
 
 	detail := &SalonDetail{Salon: foundSalon}
 	if detail.Services, err = salon.ListServices(db, salonID); err != nil {

@@ -1,6 +1,11 @@
 package model
 
-import "fmt"
+import (
+	"errors"
+	"fmt"
+	"strconv"
+	"strings"
+)
 
 // WeeklyHours maps a lower-case English weekday name to its hours. An absent weekday is closed.
 type WeeklyHours map[string]OpeningHours
@@ -21,8 +26,10 @@ func (c ClockTime) MarshalText() ([]byte, error) {
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (c *ClockTime) UnmarshalText(text []byte) error {
-	var hour, minute int
-	if _, err := fmt.Sscanf(string(text), "%d:%d", &hour, &minute); err != nil {
+	hourText, minuteText, _ := strings.Cut(string(text), ":")
+	hour, hourError := strconv.Atoi(hourText)
+	minute, minuteError := strconv.Atoi(minuteText)
+	if err := errors.Join(hourError, minuteError); err != nil {
 		return fmt.Errorf("parse clock time %q: %w", text, err)
 	}
 	*c = ClockTime(hour*60 + minute)

@@ -19,16 +19,15 @@ type Salon struct {
 	Phone            string
 	Lat              float64
 	Lng              float64
-	Timezone         Timezone    `gorm:"type:text"`
-	Hours            WeeklyHours `gorm:"serializer:json"`
-	PhotoIDs         []uuid.UUID `gorm:"serializer:json"`
+	Timezone         Timezone       `gorm:"type:text"`
+	Hours            WeeklyHours    `gorm:"serializer:json"`
+	Closures         []SalonClosure `gorm:"serializer:json"`
+	PhotoIDs         []uuid.UUID    `gorm:"serializer:json"`
 	SlotCapacity     int
 	AutoConfirm      bool
 	PaymentAccountID string
 	Active           bool
 	SearchText       string
-
-	Closures []SalonClosure `gorm:"foreignKey:SalonID"`
 }
 
 // GetLocalDate returns the calendar date of instant in the salon's time zone.
@@ -43,10 +42,9 @@ func (s *Salon) IsSameLocalDate(first, second time.Time) bool {
 
 // SalonClosure is an inclusive range of salon-local dates without opening hours.
 type SalonClosure struct {
-	Record
-	SalonID   uuid.UUID
-	StartDate civil.Date
-	EndDate   civil.Date
+	ID        uuid.UUID  `json:"id"`
+	StartDate civil.Date `json:"startDate"`
+	EndDate   civil.Date `json:"endDate"`
 }
 
 // Service is an entry of a salon's menu.

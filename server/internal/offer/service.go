@@ -36,14 +36,7 @@ type Area struct {
 // ListOffers returns the active offers of the salons in area and of the favourites of userID, soonest end first.
 func (s *Service) ListOffers(ctx context.Context, userID uuid.UUID, area Area, cursor *string) (pagination.Page[model.Offer], error) {
 	db := s.db.WithContext(ctx)
-	areaSalonIDs := salon.SelectActiveIDs(db)
-	if area.Origin != nil {
-		areaSalonIDs = salon.WhereWithinMiles(areaSalonIDs, *area.Origin, nearbyRadiusMiles)
-	} else {
-		areaSalonIDs = salon.WhereTextMatches(areaSalonIDs, area.SearchText)
-	}
-	favouriteSalonIDs := salon.WhereFavourite(salon.SelectActiveIDs(db), userID)
-	query := WhereActive(preloadForCustomer(db, userID)).Where("salon_id IN (? UNION ?)", areaSalonIDs, favouriteSalonIDs)
+	query := WhereActive(preloadForCustomer(db, userID)).Where("salon_id IN (?)", selectSalonIDs(db, userID, area))
 	return pagination.Order[model.Offer, time.Time]{Column: "ends_at", GetKey: getEndKey}.FindPage(query, cursor)
 }
 
@@ -63,6 +56,18 @@ func ListSalonOffers(db *gorm.DB, userID, salonID uuid.UUID) ([]model.Offer, err
 func WhereActive(query *gorm.DB) *gorm.DB {
 	now := query.NowFunc()
 	return query.Where("starts_at <= ? AND ends_at > ?", now, now)
+}
+
+func selectSalonIDs(db *gorm.DB, userID uuid.UUID, area Area) *gorm.DB {
+	activeIDs, favouriteIDs := salon.SelectActiveIDs(db), salon.WhereFavourite(salon.SelectActiveIDs(db), userID)
+	switch {
+	case area.Origin != nil:
+		return db.Raw("? UNION ?", salon.WhereWithinMiles(activeIDs, *area.Origin, nearbyRadiusMiles), favouriteIDs)
+	case area.SearchText != "":
+		return db.Raw("? UNION ?", salon.WhereTextMatches(activeIDs, area.SearchText), favouriteIDs)
+	default:
+		return activeIDs
+	}
 }
 
 func preloadDetails(query *gorm.DB) *gorm.DB {

@@ -9,21 +9,14 @@ import (
 	"tenfold/internal/model"
 )
 
-// FindSalon returns salonID, active or not, with Closures loaded.
+// FindSalon returns salonID, active or not.
 func FindSalon(db *gorm.DB, salonID uuid.UUID) (*model.Salon, error) {
-	return database.FindOne[model.Salon](PreloadClosures(db).Where("id = ?", salonID))
+	return database.FindOne[model.Salon](db.Where("id = ?", salonID))
 }
 
 // LockSalon is FindSalon with the row lock that serialises changes to the salon's occupancy and settings.
 func LockSalon(tx *gorm.DB, salonID uuid.UUID) (*model.Salon, error) {
-	return database.LockOne[model.Salon](PreloadClosures(tx).Where("id = ?", salonID))
-}
-
-// PreloadClosures makes a salon query load the Closures that can still apply, by start date.
-func PreloadClosures(query *gorm.DB) *gorm.DB {
-	return query.Preload("Closures", func(closures *gorm.DB) *gorm.DB {
-		return whereClosureApplies(closures).Order("start_date")
-	})
+	return database.LockOne[model.Salon](tx.Where("id = ?", salonID))
 }
 
 // SelectActiveIDs returns a subquery for the IDs of the active salons.
