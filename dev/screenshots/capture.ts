@@ -57,7 +57,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 /** A browser has no font scale, so this applies the multipliers of components/shared/Text to all but icons and tab labels. */
 function simulateLargeText(): HTMLStyleElement {
   const textElements = document.querySelectorAll<HTMLElement>(
-    '[dir="auto"]:not(a[role="tab"] *, [aria-hidden="true"], [aria-hidden="true"] *)',
+    ':is([dir="auto"], [dir="auto"] span):not(a[role="tab"] *, [aria-hidden="true"], [aria-hidden="true"] *)',
   );
   const rules = Array.from(textElements, (element, index) => {
     const { fontSize, lineHeight } = getComputedStyle(element);

@@ -55,7 +55,7 @@ const fixedColors = {
   gold: '#F3D58C',
   photoOverlay: '#26161BD9',
   onPhoto: '#FFFFFF',
-  scrim: '#16101399',
+  scrim: '#00000099',
   transparent: 'transparent',
 };
 

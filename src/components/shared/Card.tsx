@@ -16,7 +16,11 @@ interface Props {
 
 export function Card({ children, padding = 'lg', gap = 'none', onPress, style }: Props): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, { padding: spacing[padding], gap: spacing[gap] }, style];
+  const cardStyle = [
+    styles.card,
+    { paddingHorizontal: spacing[padding], paddingVertical: spacing[padding], gap: spacing[gap] },
+    style,
+  ];
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (
     <Touchable onPress={onPress} style={cardStyle}>

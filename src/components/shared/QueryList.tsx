@@ -9,6 +9,7 @@ import type { PagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
+import { Column, Row } from './Layout';
 import { QueryContent } from '../feedback/QueryContent';
 import { SkeletonBlocks } from '../feedback/Skeleton';
 
@@ -48,7 +49,7 @@ export function QueryList<Item extends { id: string }>({
       ListEmptyComponent={
         <QueryContent
           query={query}
-          skeleton={<SkeletonBlocks heights={[rowHeight, rowHeight, rowHeight, rowHeight]} />}
+          skeleton={<ListSkeleton rowHeight={rowHeight} columnCount={listProps.numColumns ?? 1} />}
         >
           {() => emptyState}
         </QueryContent>
@@ -64,6 +65,18 @@ export function QueryList<Item extends { id: string }>({
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }, contentContainerStyle]}
       {...listProps}
     />
+  );
+}
+
+function ListSkeleton({ rowHeight, columnCount }: { rowHeight: number; columnCount: number }): ReactElement {
+  return (
+    <Row gap="md">
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Column key={index} flex={1}>
+          <SkeletonBlocks heights={[rowHeight, rowHeight, rowHeight, rowHeight]} />
+        </Column>
+      ))}
+    </Row>
   );
 }
 

@@ -79,6 +79,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.outline}`,
   },
   header: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   content: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
