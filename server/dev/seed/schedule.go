@@ -36,7 +36,9 @@ func createSchedule(builder *fixture.Builder, staffSalon *seededSalon) {
 			simulateAppointment(builder, customer, staffSalon, appointment.serviceName, startAt)
 		}
 	}
-	builder.RequestBooking(builder.CreateUser("Dana Kim"), booking.Request{
+	dana := builder.CreateUser("Dana Kim")
+	builder.RequestBooking(dana, booking.Request{
+		TryOnID:   &builder.CreateTryOn(dana, "Cat Eye").ID,
 		ServiceID: staffSalon.services["Gel-X full set"].ID,
 		StartAt:   builder.GetLocalInstant(staffSalon.Salon, 3, 14, 0),
 		Note:      "I have an old set that needs to come off first.",

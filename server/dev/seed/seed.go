@@ -65,6 +65,7 @@ func createCustomerHistory(builder *fixture.Builder, customer *model.User, salon
 		ServiceID: petal.Service.ID,
 		StartAt:   builder.GetLocalInstant(petal.Salon, 2, 10, 30),
 		VoucherID: &reservedVoucher.ID,
+		TryOnID:   &builder.CreateTryOn(customer, "Peach Aura").ID,
 	})
 	builder.DecideBooking(nextBooking, model.BookingConfirmed)
 	builder.CreateBooking(customer, salons[2].services["Spa pedicure"], builder.GetLocalInstant(salons[2].Salon, 9, 16, 0))

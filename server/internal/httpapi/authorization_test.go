@@ -47,15 +47,11 @@ func createPrivateResources(server *Server) map[string]uuid.UUID {
 	card := server.CreateGiftCard(customer, salon, 5000)
 	closure := Decode[openapi.SalonClosure](server.SignIn(salon.Staff).Post("/staff/closures", Body{"startDate": "2027-07-04", "endDate": "2027-07-04"}))
 	client := server.SignIn(customer)
-	photo := Decode[openapi.Media](client.Upload("hand", server.ReadArtwork("cover-blush")))
-	tryOn := Decode[openapi.TryOn](client.Post("/tryons", Body{
-		"mediaId": photo.ID, "designId": client.ListAllIDs("/designs")[0], "shape": "almond", "length": "short",
-		"nailBoxes": []openapi.NailBox{{CenterXPx: 100, CenterYPx: 100, WidthPx: 40, LengthPx: 50}},
-	}))
+	tryOn := server.CreateTryOn(customer, "Peach Aura")
 	return map[string]uuid.UUID{
 		"/bookings":        booking.ID,
 		"/gift-cards":      card.ID,
-		"/media":           photo.ID,
+		"/media":           tryOn.SourceMediaID,
 		"/notifications":   client.ListAllIDs("/notifications")[0],
 		"/payments":        card.PaymentID,
 		"/tryons":          tryOn.ID,
