@@ -13,7 +13,6 @@ package vision
 import (
 	"context"
 	"image"
-	"slices"
 
 	"golang.org/x/sync/errgroup"
 
@@ -52,10 +51,24 @@ func NewDetector(config Config) (*Detector, error) {
 // DetectNails returns one box for each visible nail of photo, thumb first for each hand.
 // The bounds of photo must start at (0, 0).
 func (d *Detector) DetectNails(ctx context.Context, photo *image.RGBA) ([]nail.Box, error) {
-	hands, err := d.findHands(ctx, photo)
-	if err != nil {
-		return nil, err
+	for _, round := range searchRounds {
+		hands, err := d.findHands(ctx, photo, round)
+		if err != nil {
+			return nil, err
+		}
+		if len(hands) == 0 {
+			continue
+		}
+		boxes, err := fitNails(ctx, photo, hands)
+		if err != nil || len(boxes) < round.minNailCount {
+			return nil, err
+		}
+		return boxes, nil
 	}
+	return nil, nil
+}
+
+func fitNails(ctx context.Context, photo *image.RGBA, hands []hand) ([]nail.Box, error) {
 	var estimates []nailEstimate
 	for _, hand := range hands {
 		estimates = append(estimates, estimateNails(hand)...)
@@ -72,7 +85,7 @@ func (d *Detector) DetectNails(ctx context.Context, photo *image.RGBA) ([]nail.B
 			boxes = append(boxes, fit.box)
 		}
 	}
-	return slices.Clip(boxes), nil
+	return boxes, nil
 }
 
 // mapConcurrently calls transform for each of inputs in its own goroutine, and returns the results in order.

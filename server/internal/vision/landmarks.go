@@ -12,6 +12,8 @@ const (
 	landmarkInputSidePx = 224
 	// minConfirmedPresence applies to a crop that is aligned on the hand. It rejects feet and other skin.
 	minConfirmedPresence = 0.9
+	// minConfirmedVariantCount rejects a chance match, which does not survive a small change of the crop.
+	minConfirmedVariantCount = 2
 	// An aligned crop is alignedCropScale times the bounding box of stableLandmarkIndices,
 	// and is centred alignedCropShift of the box's height toward the fingers.
 	alignedCropScale = 2
@@ -58,7 +60,7 @@ func (d *Detector) confirmHand(ctx context.Context, photo *image.RGBA, candidate
 		variants = append(variants, crop{region.center, region.sizePx * variation.scale, region.angleRad + variation.angleRad})
 	}
 	samples, err := d.findHandsInCrops(ctx, photo, variants, minConfirmedPresence)
-	if err != nil {
+	if err != nil || len(samples) < minConfirmedVariantCount {
 		return nil, err
 	}
 	return new(averageHands(append(samples, aligned))), nil

@@ -13,7 +13,8 @@ const (
 	palmInputSidePx = 192
 	// palmValueCount is the number of outputs per anchor: x and y of the centre, the size and seven keypoints.
 	palmValueCount = 18
-	minPalmScore   = 0.5
+	// minPalmScore is low because the landmark model confirms each palm afterwards.
+	minPalmScore = 0.25
 	// minSamePalmOverlap is the intersection over union above which two detections are one palm.
 	minSamePalmOverlap = 0.3
 	// A crop of the whole hand is palmCropScale palms wide, and is centred palmCropShift palms toward the fingers.

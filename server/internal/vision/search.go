@@ -1,8 +1,10 @@
 package vision
 
 import (
+	"cmp"
 	"context"
 	"image"
+	"math"
 	"slices"
 
 	"tenfold/internal/geometry"
@@ -15,37 +17,53 @@ const (
 	minHandSeparation = 0.25
 )
 
-// view is a crop centred on the photo. scale is its size as a multiple of the photo's longer side.
-type view struct {
-	scale, angleDeg float64
+// searchRound is one attempt to find hands. It has a view, centred on the photo, for each scale and angle.
+type searchRound struct {
+	// scales are the view sizes, as multiples of the photo's longer side.
+	scales []float64
+	// angleCount is the number of rotations, evenly spaced around the circle.
+	angleCount int
+	// skipsPalmModel treats each view as the crop of a hand, which finds close-ups that show no palm.
+	skipsPalmModel bool
+	// minNailCount discards a result with fewer nails, for a round in which a hand alone is weak evidence.
+	minNailCount int
 }
 
-var searchRounds = [][]view{
-	{{1, 0}, {1.6, 0}},
-	{{2.5, 0}}, {{2.5, 90}}, {{2.5, 180}}, {{2.5, 270}},
+// searchRounds run in order until one finds a hand, so a typical photo costs only the first.
+// The palm model expects a hand at a distance, so most views are larger than the photo.
+var searchRounds = []searchRound{
+	{scales: []float64{1, 1.6}, angleCount: 1},
+	{scales: []float64{2.5}, angleCount: 4},
+	{scales: []float64{0.9, 1.4}, angleCount: 8, skipsPalmModel: true, minNailCount: 3},
 }
 
-func (v view) toCrop(photo *image.RGBA) crop {
+func (r searchRound) listViews(photo *image.RGBA) []crop {
 	size := geometry.Vector{X: float64(photo.Rect.Dx()), Y: float64(photo.Rect.Dy())}
-	return crop{center: size.Scale(0.5), sizePx: v.scale * max(size.X, size.Y), angleRad: v.angleDeg * geometry.RadiansPerDegree}
-}
-
-func (d *Detector) findHands(ctx context.Context, photo *image.RGBA) ([]hand, error) {
-	for _, views := range searchRounds {
-		cropsByView, err := mapConcurrently(ctx, views, func(v view) ([]crop, error) { return d.findPalmCrops(photo, v.toCrop(photo)) })
-		if err != nil {
-			return nil, err
-		}
-		candidates, err := d.findHandsInCrops(ctx, photo, slices.Concat(cropsByView...), minCandidatePresence)
-		if err != nil {
-			return nil, err
-		}
-		hands, err := d.confirmDistinctHands(ctx, photo, candidates)
-		if err != nil || len(hands) > 0 {
-			return hands, err
+	var views []crop
+	for _, scale := range r.scales {
+		for angleIndex := range r.angleCount {
+			angleRad := 2 * math.Pi * float64(angleIndex) / float64(r.angleCount)
+			views = append(views, crop{center: size.Scale(0.5), sizePx: scale * max(size.X, size.Y), angleRad: angleRad})
 		}
 	}
-	return nil, nil
+	return views
+}
+
+func (d *Detector) findHands(ctx context.Context, photo *image.RGBA, round searchRound) ([]hand, error) {
+	regions := round.listViews(photo)
+	if !round.skipsPalmModel {
+		cropsByView, err := mapConcurrently(ctx, regions, func(view crop) ([]crop, error) { return d.findPalmCrops(photo, view) })
+		if err != nil {
+			return nil, err
+		}
+		regions = slices.Concat(cropsByView...)
+	}
+	candidates, err := d.findHandsInCrops(ctx, photo, regions, minCandidatePresence)
+	if err != nil {
+		return nil, err
+	}
+	slices.SortStableFunc(candidates, func(first, second hand) int { return cmp.Compare(second.presence, first.presence) })
+	return d.confirmDistinctHands(ctx, photo, candidates)
 }
 
 func (d *Detector) confirmDistinctHands(ctx context.Context, photo *image.RGBA, candidates []hand) ([]hand, error) {
