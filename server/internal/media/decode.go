@@ -5,11 +5,10 @@ import (
 	"context"
 	"fmt"
 	"image"
-	"image/draw"
-	"image/jpeg"
 	"net/http"
 
 	"github.com/disintegration/imaging"
+	"golang.org/x/image/draw"
 	"golang.org/x/sync/semaphore"
 
 	"tenfold/internal/apperror"
@@ -18,10 +17,7 @@ import (
 // MaxUploadBytes is the exclusive size limit of an uploaded file.
 const MaxUploadBytes = 10 << 20
 
-const (
-	maxPixelCount = 25_000_000
-	jpegQuality   = 85
-)
+const maxPixelCount = 25_000_000
 
 var maxSidePxByVariant = map[Variant]int{VariantFull: 1600, VariantThumbnail: 480}
 
@@ -55,7 +51,7 @@ func DecodeImage(content []byte) (*image.RGBA, error) {
 	if err != nil {
 		return nil, ErrImageInvalid
 	}
-	return flattenOnWhite(shrinkToFit(decoded, maxSidePxByVariant[VariantFull])), nil
+	return shrinkToFit(flattenOnWhite(decoded), maxSidePxByVariant[VariantFull]), nil
 }
 
 // validateHeader returns the pixel count of content without decoding it, because a small file can declare a huge image.
@@ -74,11 +70,18 @@ func validateHeader(content []byte) (int64, error) {
 	return pixelCount, nil
 }
 
-func shrinkToFit(source image.Image, maxSidePx int) image.Image {
-	if max(source.Bounds().Dx(), source.Bounds().Dy()) <= maxSidePx {
+// shrinkToFit at most halves the size in each pass, because the fast interpolator reads only four pixels
+// and would alias at a larger ratio.
+func shrinkToFit(source *image.RGBA, maxSidePx int) *image.RGBA {
+	longerSidePx := max(source.Rect.Dx(), source.Rect.Dy())
+	if longerSidePx <= maxSidePx {
 		return source
 	}
-	return imaging.Fit(source, maxSidePx, maxSidePx, imaging.Linear)
+	size := source.Rect.Size().Mul(maxSidePx).Div(longerSidePx)
+	shrunk := image.NewRGBA(image.Rect(0, 0, max(size.X, 1), max(size.Y, 1)))
+	previousPass := shrinkToFit(source, 2*maxSidePx)
+	draw.ApproxBiLinear.Scale(shrunk, shrunk.Rect, previousPass, previousPass.Rect, draw.Src, nil)
+	return shrunk
 }
 
 func flattenOnWhite(source image.Image) *image.RGBA {
@@ -86,13 +89,4 @@ func flattenOnWhite(source image.Image) *image.RGBA {
 	draw.Draw(flattened, flattened.Bounds(), image.White, image.Point{}, draw.Src)
 	draw.Draw(flattened, flattened.Bounds(), source, source.Bounds().Min, draw.Over)
 	return flattened
-}
-
-// encodeJPEG writes pixels only, so the result has no metadata.
-func encodeJPEG(photo image.Image, maxSidePx int) ([]byte, error) {
-	var content bytes.Buffer
-	if err := jpeg.Encode(&content, shrinkToFit(photo, maxSidePx), &jpeg.Options{Quality: jpegQuality}); err != nil {
-		return nil, fmt.Errorf("encode JPEG: %w", err)
-	}
-	return content.Bytes(), nil
 }

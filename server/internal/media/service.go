@@ -80,7 +80,7 @@ func (s *Service) StoreImage(ctx context.Context, ownerID uuid.UUID, purpose mod
 	var writes errgroup.Group
 	for variant, maxSidePx := range maxSidePxByVariant {
 		writes.Go(func() error {
-			content, err := encodeJPEG(photo, maxSidePx)
+			content, err := encodeJPEG(shrinkToFit(photo, maxSidePx))
 			if err != nil {
 				return err
 			}

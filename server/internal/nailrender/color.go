@@ -12,7 +12,18 @@ const displayGamma = 2.2
 // linearColor is RGB in proportion to physical light, in which shading and blending are correct. White is 1.
 type linearColor [3]float64
 
-var linearValueByByte = buildLinearValues()
+// Lookup tables replace math.Pow in the per-pixel conversions.
+var (
+	linearValueByByte = buildLinearValues()
+	byteByLinearStep  = buildEncodedBytes()
+)
+
+func buildEncodedBytes() (values [math.MaxUint16 + 1]uint8) {
+	for index := range values {
+		values[index] = uint8(math.Round(math.MaxUint8 * math.Pow(float64(index)/math.MaxUint16, 1/displayGamma)))
+	}
+	return values
+}
 
 func buildLinearValues() (values [math.MaxUint8 + 1]float64) {
 	for index := range values {
@@ -27,7 +38,7 @@ func decodeColor(pixel color.RGBA) linearColor {
 
 func (c linearColor) encode(alpha float64) color.NRGBA {
 	encodeChannel := func(value float64) uint8 {
-		return uint8(math.Round(math.MaxUint8 * math.Pow(geometry.Clamp(value, 0, 1), 1/displayGamma)))
+		return byteByLinearStep[int(geometry.Clamp(value, 0, 1)*math.MaxUint16)]
 	}
 	return color.NRGBA{R: encodeChannel(c[0]), G: encodeChannel(c[1]), B: encodeChannel(c[2]), A: uint8(math.Round(math.MaxUint8 * alpha))}
 }

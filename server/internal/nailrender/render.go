@@ -14,6 +14,7 @@ import (
 	"image/color"
 	"math/rand/v2"
 	"slices"
+	"sync"
 
 	"tenfold/internal/geometry"
 	"tenfold/internal/nail"
@@ -21,6 +22,9 @@ import (
 
 // grainAmplitude is the relative noise on the polish, which would otherwise be smoother than any photo.
 const grainAmplitude = 0.04
+
+// bandHeightPx divides the photo for parallel drawing. Nails can overlap, but bands cannot.
+const bandHeightPx = 64
 
 // Manicure is the finish of every nail in a render.
 type Manicure struct {
@@ -38,15 +42,30 @@ func RenderNails(photo *image.RGBA, boxes []nail.Box, manicure Manicure) *image.
 	}
 	manicure.Texture = shrinkTexture(manicure.Texture, maxWidthPx)
 
-	canvas := &image.RGBA{Pix: slices.Clone(photo.Pix), Stride: photo.Stride, Rect: photo.Rect}
-	// A fixed seed makes each render reproducible.
-	random := rand.New(rand.NewPCG(0, 0))
+	layers := make([]*layer, len(boxes))
+	var tasks sync.WaitGroup
 	for index, light := range estimateLighting(photo, boxes) {
-		newLayer(boxes[index], manicure, light).forEachFragment(canvas.Rect, func(x, y int, result fragment) {
+		tasks.Go(func() { layers[index] = newLayer(boxes[index], manicure, light) })
+	}
+	canvas := &image.RGBA{Pix: slices.Clone(photo.Pix), Stride: photo.Stride, Rect: photo.Rect}
+	tasks.Wait()
+
+	for top := 0; top < canvas.Rect.Dy(); top += bandHeightPx {
+		band := image.Rect(0, top, canvas.Rect.Dx(), top+bandHeightPx).Intersect(canvas.Rect)
+		tasks.Go(func() { drawLayers(canvas, band, layers) })
+	}
+	tasks.Wait()
+	return canvas
+}
+
+func drawLayers(canvas *image.RGBA, band image.Rectangle, layers []*layer) {
+	// A fixed seed makes each render reproducible.
+	random := rand.New(rand.NewPCG(uint64(band.Min.Y), 0))
+	for _, nailLayer := range layers {
+		nailLayer.forEachFragment(band, func(x, y int, result fragment) {
 			background := decodeColor(canvas.RGBAAt(x, y)).darken(result.shadowOpacity)
 			grain := geometry.Interpolate(1-grainAmplitude, 1+grainAmplitude, random.Float64())
 			canvas.SetRGBA(x, y, color.RGBA(background.blend(result.color.scale(grain), result.alpha).encode(1)))
 		})
 	}
-	return canvas
 }

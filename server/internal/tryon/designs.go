@@ -65,7 +65,7 @@ func (s *Service) AddDesign(ctx context.Context, newDesign NewDesign) (*model.De
 
 // GetDesignThumbnail returns a PNG of designID on one nail, which is almond when the design allows that shape.
 func (s *Service) GetDesignThumbnail(ctx context.Context, designID uuid.UUID) ([]byte, error) {
-	return getOrLoad(s.thumbnailCache, designID, func() ([]byte, error) {
+	return s.thumbnailCache.getOrLoad(ctx, designID, func(ctx context.Context) ([]byte, error) {
 		design, err := s.findDesign(ctx, designID)
 		if err != nil {
 			return nil, err

@@ -33,7 +33,7 @@ func (s *Service) renderResult(ctx context.Context, tryOn *model.TryOn) error {
 	}
 	defer s.renderSlots.Release(1)
 
-	photo, err := getOrLoad(s.photoCache, tryOn.SourceMediaID, func() (*image.RGBA, error) {
+	photo, err := s.photoCache.getOrLoad(ctx, tryOn.SourceMediaID, func(ctx context.Context) (*image.RGBA, error) {
 		return s.media.LoadImage(ctx, tryOn.SourceMedia)
 	})
 	if err != nil {

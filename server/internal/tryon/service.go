@@ -7,8 +7,6 @@ import (
 	"runtime"
 	"time"
 
-	"github.com/google/uuid"
-	"github.com/hashicorp/golang-lru/v2/expirable"
 	"golang.org/x/sync/semaphore"
 	"golang.org/x/sync/singleflight"
 	"gorm.io/gorm"
@@ -39,9 +37,9 @@ type Service struct {
 
 	renderSlots    *semaphore.Weighted
 	detections     singleflight.Group
-	photoCache     *expirable.LRU[uuid.UUID, *image.RGBA]
-	textureCache   *expirable.LRU[uuid.UUID, *image.RGBA]
-	thumbnailCache *expirable.LRU[uuid.UUID, []byte]
+	photoCache     *cache[*image.RGBA]
+	textureCache   *cache[*image.RGBA]
+	thumbnailCache *cache[[]byte]
 }
 
 // NewService returns a Service that stores its images through mediaService.
@@ -52,20 +50,8 @@ func NewService(db *gorm.DB, mediaService *media.Service, detector NailDetector)
 		media:          mediaService,
 		detector:       detector,
 		renderSlots:    semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2))),
-		photoCache:     expirable.NewLRU[uuid.UUID, *image.RGBA](photoCacheSize, nil, photoCacheLifetime),
-		textureCache:   expirable.NewLRU[uuid.UUID, *image.RGBA](designCacheSize, nil, designCacheLifetime),
-		thumbnailCache: expirable.NewLRU[uuid.UUID, []byte](designCacheSize, nil, designCacheLifetime),
+		photoCache:     newCache[*image.RGBA](photoCacheSize, photoCacheLifetime),
+		textureCache:   newCache[*image.RGBA](designCacheSize, designCacheLifetime),
+		thumbnailCache: newCache[[]byte](designCacheSize, designCacheLifetime),
 	}
-}
-
-// getOrLoad returns the value of key in cache, and calls load to fill it when absent.
-func getOrLoad[Value any](cache *expirable.LRU[uuid.UUID, Value], key uuid.UUID, load func() (Value, error)) (Value, error) {
-	if value, isCached := cache.Get(key); isCached {
-		return value, nil
-	}
-	value, err := load()
-	if err == nil {
-		cache.Add(key, value)
-	}
-	return value, err
 }

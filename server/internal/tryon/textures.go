@@ -22,7 +22,7 @@ const (
 var embeddedTextures embed.FS
 
 func (s *Service) loadTexture(ctx context.Context, design *model.Design) (*image.RGBA, error) {
-	return getOrLoad(s.textureCache, design.ID, func() (*image.RGBA, error) {
+	return s.textureCache.getOrLoad(ctx, design.ID, func(ctx context.Context) (*image.RGBA, error) {
 		content, err := s.readTexture(ctx, design)
 		if err != nil {
 			return nil, fmt.Errorf("read texture of design %s: %w", design.ID, err)
