@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"image"
+	"image/jpeg"
 	"net/http"
 
 	"github.com/disintegration/imaging"
@@ -17,7 +18,10 @@ import (
 // MaxUploadBytes is the exclusive size limit of an uploaded file.
 const MaxUploadBytes = 10 << 20
 
-const maxPixelCount = 25_000_000
+const (
+	maxPixelCount = 25_000_000
+	jpegQuality   = 85
+)
 
 var maxSidePxByVariant = map[Variant]int{VariantFull: 1600, VariantThumbnail: 480}
 
@@ -89,4 +93,13 @@ func flattenOnWhite(source image.Image) *image.RGBA {
 	draw.Draw(flattened, flattened.Bounds(), image.White, image.Point{}, draw.Src)
 	draw.Draw(flattened, flattened.Bounds(), source, source.Bounds().Min, draw.Over)
 	return flattened
+}
+
+// encodeJPEG writes pixels only, so the result has no metadata.
+func encodeJPEG(photo *image.RGBA) ([]byte, error) {
+	var content bytes.Buffer
+	if err := jpeg.Encode(&content, photo, &jpeg.Options{Quality: jpegQuality}); err != nil {
+		return nil, fmt.Errorf("encode JPEG: %w", err)
+	}
+	return content.Bytes(), nil
 }
