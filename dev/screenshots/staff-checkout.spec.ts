@@ -75,4 +75,8 @@ test('checkout', async ({ openApp }) => {
   await openTab(page, 'Checkout');
   await pressButton(page, /^Void/);
   await captureScreen(page, 'checkout-void');
+
+  await pressButton(page, 'Void checkout');
+  await expect(locateText(page, 'Voided')).toBeVisible();
+  await captureScreen(page, 'checkouts-voided');
 });

@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { captureScreen, createSeedSession } from './capture';
-import { locateText } from '../../e2e/support/actions';
+import { locateText, pressButton } from '../../e2e/support/actions';
+import { createFixture } from '../../e2e/support/devServer';
 import { test } from '../../e2e/support/test';
 
 const apiPaths = /^\/(staff|notifications)/;
@@ -35,5 +36,22 @@ for (const [screenName, linkPath] of Object.entries(linkPathsByScreen)) {
     const page = await openApp({ user: await createSeedSession('staff'), launchLink, failedPaths: apiPaths });
     await expect(locateText(page, "That didn't load")).toBeVisible();
     await captureScreen(page, `${screenName}-failed`);
+  });
+}
+
+for (const locale of ['es-US', 'vi-VN']) {
+  test(`staff-${locale}`, async ({ openApp }) => {
+    const { staff } = await createFixture({
+      booking: { status: 'requested', startsInMin: 90 },
+      isCheckedIn: true,
+    });
+    const page = await openApp({ user: staff, locale });
+    await page.waitForLoadState('networkidle');
+    await captureScreen(page, `today-${locale}`);
+
+    await page.getByRole('tab').nth(1).click();
+    await pressButton(page, /Maya Reyes/);
+    await expect(page.getByRole('button', { name: '· +' })).toBeEnabled();
+    await captureScreen(page, `checkout-${locale}`);
   });
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ActionBar } from '@/components/shared/ActionBar';
 import { Button } from '@/components/shared/Button';
@@ -8,6 +9,7 @@ import { FieldError } from '@/components/shared/FieldError';
 import { Column, Row } from '@/components/shared/Layout';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { CheckoutPreview } from '@/services/api/schema';
+import { spacing } from '@/theme';
 import { getErrorMessage } from '@/utils/feedback';
 import { formatInteger } from '@/utils/numberFormat';
 
@@ -43,7 +45,7 @@ export function CheckoutActionBar({
   return (
     <ActionBar>
       <FieldError message={error && getErrorMessage(error)} />
-      <Row gap="md">
+      <Row gap="sm">
         {hasVisit && (
           <Button
             variant="outlined"
@@ -51,6 +53,7 @@ export function CheckoutActionBar({
             isDisabled={isSubmitting}
             requiresNetwork
             onPress={onReject}
+            style={styles.button}
           />
         )}
         <Column flex={1}>
@@ -68,6 +71,7 @@ export function CheckoutActionBar({
               isPending={isSubmitting}
               requiresNetwork
               onPress={onSubmit}
+              style={styles.button}
             />
           )}
         </Column>
@@ -75,3 +79,8 @@ export function CheckoutActionBar({
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  // With Button's own padding, the submit label wraps on a 320 pt screen.
+  button: { paddingHorizontal: spacing.lg },
+});

@@ -51,8 +51,8 @@ export function CheckoutForm({ visit, isSubmitting, onSubmit }: Props): ReactEle
         {visit && <VisitCustomer visit={visit} />}
         <BillAmount amountText={draft.amountText} billCents={draft.request.billCents} />
         <DeductionsCard draft={draft} preview={previewQuery.data} onAddCode={() => setOpenSheet('code')} />
+        <Keypad onPressKey={draft.pressKey} />
       </ScrollView>
-      <Keypad onPressKey={draft.pressKey} />
       <CheckoutActionBar
         draft={draft}
         previewQuery={previewQuery}
@@ -86,5 +86,11 @@ export function CheckoutForm({ visit, isSubmitting, onSubmit }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

@@ -6,7 +6,7 @@ import { Icon } from '@/components/shared/Icon';
 import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
-import { controlHeight, createStylesHook, radius, spacing, typography } from '@/theme';
+import { controlHeight, createStylesHook, radius, typography } from '@/theme';
 import { playSelectionHaptic } from '@/utils/feedback';
 
 import { type KeypadKey, keypadRows } from '../utils/keypadInput';
@@ -30,7 +30,7 @@ export function Keypad({ onPressKey }: { onPressKey: (key: KeypadKey) => void })
   }
 
   return (
-    <Column gap={gap} style={styles.keypad}>
+    <Column gap={gap}>
       {keypadRows.map((keys) => (
         <Row key={keys[0]} gap={gap}>
           {keys.map((key) => (
@@ -56,7 +56,6 @@ export function Keypad({ onPressKey }: { onPressKey: (key: KeypadKey) => void })
 }
 
 const useStyles = createStylesHook((colors) => ({
-  keypad: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   key: {
     flex: 1,
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { buildStaffVisit } from '@dev/fakes/api/checkoutRoutes';
 import { createFakeApi } from '@dev/fakes/api/createFakeApi';
+import { buildVisit } from '@dev/fakes/api/loyaltyRoutes';
 import { pressControl } from '@dev/testing/actions';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -26,6 +27,17 @@ describe('live events', () => {
     socket.emitEvent({ type });
 
     expect(await screen.findByLabelText('Queue, 1 waiting')).toBeVisible();
+  });
+
+  test("visit_approved opens a customer's points screen", async () => {
+    const api = createFakeApi();
+    const { network } = await renderApp(api);
+    await waitFor(() => expect(network.sockets).toHaveLength(1));
+    api.customer.visits.push(buildVisit({ status: 'approved', amountCents: 4200, pointsAwarded: 420 }));
+
+    network.sockets[0].emitEvent({ type: 'visit_approved', resourceId: 'visit-1' });
+
+    expect(await screen.findByText('points are yours')).toBeVisible();
   });
 
   test('close code 4401 returns to sign-in', async () => {

@@ -18,6 +18,8 @@ import { showErrorToast } from '@/utils/feedback';
 
 import { type PhotoPurpose, usePhotoBatchUpload } from '../hooks/usePhotoBatchUpload';
 
+const MAX_BATCH_SIZE = 20;
+
 interface Props {
   purpose: PhotoPurpose;
   /** How many more photos the collection accepts. */
@@ -32,6 +34,10 @@ export function PhotoUploadBar({ purpose, remainingCount }: Props): ReactElement
   const { progress, failedUris, uploadPhotos } = usePhotoBatchUpload(purpose);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const isFull = remainingCount <= 0;
+
+  async function uploadFromLibrary(): Promise<void> {
+    await uploadPhotos(await photos.selectPhotos(Math.min(remainingCount, MAX_BATCH_SIZE)));
+  }
 
   async function uploadFromCamera(): Promise<void> {
     const isGranted = (await requestPermission()) === 'granted';
@@ -94,7 +100,7 @@ export function PhotoUploadBar({ purpose, remainingCount }: Props): ReactElement
             label={t('salonEditor.upload.selectPhotos')}
             isDisabled={isFull}
             requiresNetwork
-            onPress={() => void photos.selectPhotos(remainingCount).then(uploadPhotos, showErrorToast)}
+            onPress={() => void uploadFromLibrary().catch(showErrorToast)}
           />
         </Column>
       </Row>

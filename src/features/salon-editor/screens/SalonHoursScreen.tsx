@@ -6,12 +6,12 @@ import { EditorForm } from '@/components/shared/EditorForm';
 import { Text } from '@/components/shared/Text';
 import type { WeeklyHours } from '@/services/api/schema';
 import { showSuccessToast } from '@/utils/feedback';
-import { formatWeekday, type Weekday, weekdays } from '../utils/weekdays';
 
 import { DayHoursCard } from '../components/DayHoursCard';
 import { StaffSalonScreen } from '../components/StaffSalonScreen';
 import { useUpdateSalon } from '../hooks/useStaffSalon';
 import { copyHoursToAllDays, toHoursValues, toWeeklyHours, validateHours } from '../utils/hoursForm';
+import { formatWeekday, type Weekday, weekdays } from '../utils/weekdays';
 
 export function SalonHoursScreen(): ReactElement {
   const { t } = useTranslation();

@@ -31,7 +31,7 @@ export function SalonPortfolioScreen({ navigation }: ScreenProps<'SalonPortfolio
                 style={styles.cell}
               >
                 <RemoteImage url={item.photo.thumbnailUrl} style={styles.photo} />
-                <Text variant="captionBold" color={item.caption ? 'onSurface' : 'primary'} numberOfLines={1}>
+                <Text variant="captionBold" color={item.caption ? 'onSurface' : 'primary'} numberOfLines={2}>
                   {item.caption || t('salonEditor.portfolio.addCaption')}
                 </Text>
               </Touchable>

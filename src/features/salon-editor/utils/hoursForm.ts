@@ -2,6 +2,7 @@ import type { FormikErrors } from 'formik';
 import { t } from 'i18next';
 
 import type { OpeningHours, WeeklyHours } from '@/services/api/schema';
+
 import { type Weekday, weekdays } from './weekdays';
 
 /** A closed day keeps its times, so that reopening it restores them. */

@@ -1,5 +1,4 @@
 import type { WeeklyHours } from '@/services/api/schema';
-
 import { formatDate } from '@/utils/dateFormat';
 
 export type Weekday = keyof WeeklyHours;

@@ -61,7 +61,7 @@ export function ScheduleScreen(): ReactElement {
             <ScheduleTotals schedule={schedule} isToday={selectedDate === undefined} />
             <PushPermissionCard />
             <NextRequestSection />
-            <Row gap="sm" justify="space-between" wraps>
+            <Row gap="sm" justify="space-between" wraps style={styles.heading}>
               <Text variant="title" role="heading">
                 {t('schedule.title')}
               </Text>
@@ -71,7 +71,7 @@ export function ScheduleScreen(): ReactElement {
                 label={t('schedule.guest.add')}
                 isCompact
                 requiresNetwork
-                onPress={() => navigation.navigate('GuestBooking', { date: selectedDate ?? today })}
+                onPress={() => navigation.navigate('GuestBooking', { date: selectedDate ?? schedule?.today })}
               />
             </Row>
           </Column>
@@ -92,4 +92,5 @@ export function ScheduleScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
+  heading: { marginTop: spacing.xs },
 });
