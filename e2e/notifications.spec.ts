@@ -56,7 +56,7 @@ test("a check-in's notification opens the Queue from the staff inbox", async ({ 
   await expect(locateText(page, '1 waiting')).toBeVisible();
 });
 
-test("a cancellation by the salon reaches the customer's inbox with its reason", async ({ openApp }) => {
+test("a cancellation's notification opens the booking with the salon's reason", async ({ openApp }) => {
   const { staff, customer } = await createFixture({ booking: { status: 'confirmed', startsInMin: 180 } });
   const customerPage = await openApp({ user: customer, launchLink: 'tenfold://inbox' });
   const staffPage = await openApp({ user: staff });
@@ -65,6 +65,7 @@ test("a cancellation by the salon reaches the customer's inbox with its reason",
   await pressButton(staffPage, 'Cancel booking');
   await staffPage.getByRole('radio', { name: 'Technician unavailable' }).click();
   await pressButton(staffPage, 'Yes, cancel it');
+  await pressButton(customerPage, /^Booking cancelled/);
 
   await expect(locateText(customerPage, /Technician unavailable/)).toBeVisible();
 });
