@@ -3,6 +3,7 @@
 //  1. palm.go finds palms in a view of the photo.
 //  2. landmarks.go finds the 21 joints of the hand around a palm.
 //  3. search.go chooses the views, and keeps the hands that the landmark model confirms.
+//     second_hand.go repeats the search with the first hand hidden.
 //  4. estimate.go derives an approximate nail from each fingertip.
 //  5. edges.go measures the colour edges around that estimate.
 //  6. contour.go moves and resizes the estimate until its outline lies on those edges.
@@ -58,6 +59,9 @@ func (d *Detector) DetectNails(ctx context.Context, photo *image.RGBA) ([]nail.B
 		}
 		if len(hands) == 0 {
 			continue
+		}
+		if hands, err = d.appendSecondHand(ctx, photo, hands); err != nil {
+			return nil, err
 		}
 		boxes, err := fitNails(ctx, photo, hands)
 		if err != nil || len(boxes) < round.minNailCount {
