@@ -31,10 +31,9 @@ func StartWorker(redisURL, queueName string, jobs []Job) (*Worker, error) {
 	worker := &Worker{
 		scheduler: asynq.NewScheduler(redisOptions, &asynq.SchedulerOpts{LogLevel: asynq.WarnLevel}),
 		server: asynq.NewServer(redisOptions, asynq.Config{
-			Concurrency:  6,
-			Queues:       map[string]int{queueName: 1},
-			LogLevel:     asynq.WarnLevel,
-			ErrorHandler: asynq.ErrorHandlerFunc(logJobError),
+			Concurrency: 6,
+			Queues:      map[string]int{queueName: 1},
+			LogLevel:    asynq.WarnLevel,
 		}),
 	}
 	if err := worker.server.Ping(); err != nil {
@@ -42,8 +41,7 @@ func StartWorker(redisURL, queueName string, jobs []Job) (*Worker, error) {
 	}
 	handlers := asynq.NewServeMux()
 	for _, job := range jobs {
-		handlers.HandleFunc(job.Name, func(ctx context.Context, _ *asynq.Task) error { return job.Run(ctx) })
-		// MaxRetry is 0 because the next scheduled run is the retry.
+		handlers.HandleFunc(job.Name, job.handleTask)
 		_, err := worker.scheduler.Register("@every "+job.Interval.String(), asynq.NewTask(job.Name, nil),
 			asynq.Queue(queueName), asynq.MaxRetry(0), asynq.Timeout(jobTimeout), asynq.Unique(uniqueLockTTL))
 		if err != nil {
@@ -59,6 +57,11 @@ func (w *Worker) Stop() {
 	w.server.Shutdown()
 }
 
-func logJobError(ctx context.Context, task *asynq.Task, err error) {
-	slog.ErrorContext(ctx, "job failed", "job", task.Type(), "error", err)
+// handleTask logs a failure and reports success. The next scheduled run is the retry,
+// and a failed task would block that run for uniqueLockTTL.
+func (j Job) handleTask(ctx context.Context, _ *asynq.Task) error {
+	if err := j.Run(ctx); err != nil {
+		slog.ErrorContext(ctx, "job failed", "job", j.Name, "error", err)
+	}
+	return nil
 }
