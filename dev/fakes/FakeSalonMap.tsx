@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import type { Position } from '@/services/location';
 import type { MapRegion, SalonMapProps } from '@/services/salonMap';
@@ -21,6 +21,13 @@ function projectPosition({ lat, lng }: Position, region: MapRegion): ViewStyle {
   };
 }
 
+function isInRegion({ lat, lng }: Position, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.latitude) < region.latitudeDelta / 2 &&
+    Math.abs(lng - region.longitude) < region.longitudeDelta / 2
+  );
+}
+
 /** Positions the real pins on a drawn street grid. It does not pan or zoom. */
 export function FakeSalonMap({
   region,
@@ -30,12 +37,13 @@ export function FakeSalonMap({
   onPinPress,
 }: SalonMapProps): ReactElement {
   const { land, road, water, park, user } = mapColors[useTheme().scheme];
+  const visiblePins = pins.filter((pin) => isInRegion(pin, region));
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: land, overflow: 'hidden' }]}>
       <Svg viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice" width="100%" height="100%" aria-hidden>
         <Path d="M0 335Q90 300 200 330T400 315V365Q310 400 200 375T0 380Z" fill={water} />
         <G transform="rotate(17 200 200)">
-          <Rect x={250} y={125} width={100} height={75} fill={park} />
+          <Path d="M250 125h100v75h-100Z" fill={park} />
           <Path d={createGridPath(50)} stroke={road} strokeWidth={3} />
           <Path d={createGridPath(200)} stroke={road} strokeWidth={8} />
         </G>
@@ -46,7 +54,7 @@ export function FakeSalonMap({
             <View style={[styles.userDot, { backgroundColor: user, boxShadow: `0 0 0 12px ${user}33` }]} />
           </View>
         )}
-        {pins.map((pin) => (
+        {visiblePins.map((pin) => (
           <View
             key={pin.id}
             style={[styles.anchor, projectPosition(pin, region), pin.isSelected && styles.selected]}

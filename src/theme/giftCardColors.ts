@@ -1,5 +1,5 @@
 /** Each has a contrast above 7 with white text. */
-const giftCardColors = ['#74122F', '#153F35', '#3F2563', '#173A5C', '#6B2E18'] as const;
+const giftCardColors = ['#74122F', '#153F35', '#3F2563', '#173A5C', '#5F1A4E'] as const;
 
 /** Returns the same colour for every gift card of one salon. */
 export function getGiftCardColor(salonId: string): string {

@@ -10,11 +10,11 @@ export const mapColors = {
     user: '#2F7BD9',
   },
   dark: {
-    land: '#241C20',
-    road: '#3D3136',
-    water: '#1B2C36',
-    park: '#1F2D24',
-    label: '#BFAFB5',
+    land: '#3B3136',
+    road: '#52454B',
+    water: '#274050',
+    park: '#2F4436',
+    label: '#D9CCD1',
     user: '#6FB0FF',
   },
 };

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,8 +8,7 @@ import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { TextField } from '@/components/shared/TextField';
 import { formatAddress } from '@/features/salons/utils/salonFormat';
-import { useApi } from '@/services/api/ApiProvider';
-import { readBody } from '@/services/api/client';
+import { useTryOn } from '@/features/try-on/hooks/useTryOns';
 import type { Salon, Service, Slot } from '@/services/api/schema';
 import { formatDate, formatTimeRange } from '@/utils/dateFormat';
 import { getErrorMessage } from '@/utils/feedback';
@@ -83,10 +81,6 @@ export function ReviewStep({
 }
 
 function TryOnRow({ tryOnId }: { tryOnId: string }): ReactElement | null {
-  const api = useApi();
-  const { data: tryOn } = useQuery({
-    queryKey: ['tryOns', tryOnId],
-    queryFn: () => readBody(api.GET('/tryons/{id}', { params: { path: { id: tryOnId } } })),
-  });
+  const { data: tryOn } = useTryOn(tryOnId);
   return tryOn ? <DesignRow design={{ ...tryOn.design, shape: tryOn.shape, length: tryOn.length }} /> : null;
 }

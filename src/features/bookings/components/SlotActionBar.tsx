@@ -46,6 +46,6 @@ export function SlotActionBar({ title, slot, submitLabel, isPending, onSubmit }:
 
 // The button takes its own line, at full width, when its label leaves the summary too little room.
 const styles = StyleSheet.create({
-  summary: { flexGrow: 100, flexBasis: 164 },
+  summary: { flexGrow: 100, flexBasis: '55%' },
   button: { flexGrow: 1 },
 });

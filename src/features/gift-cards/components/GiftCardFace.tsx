@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { Artwork } from '@/components/shared/Artwork';
 import { Column } from '@/components/shared/Layout';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';
@@ -9,6 +10,7 @@ import type { SalonSummary } from '@/services/api/schema';
 import { radius } from '@/theme';
 import { getGiftCardColor } from '@/theme/giftCardColors';
 import { formatCents } from '@/utils/numberFormat';
+import polishBottle from '@assets/artwork/polish-bottle.png';
 
 interface Props {
   salon: SalonSummary;
@@ -29,6 +31,7 @@ export function GiftCardFace({ salon, label, amountCents, style }: Props): React
         end={{ x: 1, y: 0.5 }}
         style={StyleSheet.absoluteFill}
       />
+      {!salon.photo && <Artwork source={polishBottle} style={styles.artwork} />}
       <Text variant="title" color="onGradient" numberOfLines={3} style={styles.salonName}>
         {salon.name}
       </Text>
@@ -46,5 +49,6 @@ export function GiftCardFace({ salon, label, amountCents, style }: Props): React
 
 const styles = StyleSheet.create({
   face: { minHeight: 176, overflow: 'hidden', padding: 20, borderRadius: radius.lg },
+  artwork: { position: 'absolute', right: 12, bottom: 12, width: 72, height: 104 },
   salonName: { maxWidth: '72%' },
 });

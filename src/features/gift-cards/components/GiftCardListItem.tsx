@@ -72,5 +72,5 @@ export function GiftCardListItem({ giftCard }: { giftCard: GiftCard }): ReactEle
 const styles = StyleSheet.create({
   face: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   footer: { minHeight: 60, paddingVertical: 10, paddingLeft: spacing.lg, paddingRight: spacing.md },
-  details: { flexGrow: 1, flexBasis: 90 },
+  details: { flexGrow: 1, flexBasis: '35%' },
 });

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CodePanel } from '@/components/shared/CodePanel';
 import { SuccessLayout } from '@/components/shared/SuccessLayout';
 import { Text } from '@/components/shared/Text';
+import { CodePanel } from '@/features/rewards/components/CodePanel';
 import type { Payment } from '@/services/api/schema';
 import { formatCompactCents } from '@/utils/numberFormat';
 

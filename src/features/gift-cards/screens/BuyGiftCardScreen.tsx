@@ -1,9 +1,7 @@
 import { useFormik } from 'formik';
-import { t as translate } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { object, string } from 'yup';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
 import { ActionBar } from '@/components/shared/ActionBar';
@@ -22,21 +20,9 @@ import { parseCents } from '@/utils/parseCents';
 
 import { GiftCardFace } from '../components/GiftCardFace';
 import { useOpenPaymentPage, usePurchaseGiftCard } from '../hooks/usePayment';
+import { purchaseSchema } from '../utils/purchaseSchema';
 
-const MIN_AMOUNT_CENTS = 2500;
-const MAX_AMOUNT_CENTS = 50_000;
 const presetOptions = ['25', '50', '75', '100'].map((value) => ({ value, label: `$${value}` }));
-
-const purchaseSchema = object({
-  amount: string().test(
-    'amount',
-    () => translate('giftCards.buy.amountError'),
-    (text = '') => {
-      const amountCents = parseCents(text) ?? 0;
-      return amountCents >= MIN_AMOUNT_CENTS && amountCents <= MAX_AMOUNT_CENTS;
-    },
-  ),
-});
 
 export function BuyGiftCardScreen({ navigation, route }: ScreenProps<'BuyGiftCard'>): ReactElement {
   const { t } = useTranslation();

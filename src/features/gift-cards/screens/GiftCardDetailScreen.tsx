@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { QueryScreen } from '@/components/feedback/QueryScreen';
 import { ActionBar } from '@/components/shared/ActionBar';
 import { Button } from '@/components/shared/Button';
-import { CodeCard } from '@/components/shared/CodeCard';
 import { IconBadge } from '@/components/shared/IconBadge';
 import { Row } from '@/components/shared/Layout';
 import { ListCard } from '@/components/shared/ListCard';
@@ -13,6 +12,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScrollContent } from '@/components/shared/ScrollContent';
+import { CodeCard } from '@/features/rewards/components/CodeCard';
 import type { ScreenProps } from '@/types/routes';
 
 import { GiftCardFace } from '../components/GiftCardFace';

@@ -9,6 +9,7 @@ import { BALANCE_CARD_HEIGHT, BalanceCard } from '@/features/rewards/components/
 import { useRewards } from '@/features/rewards/hooks/useRewards';
 import { useArea } from '@/features/salons/hooks/useArea';
 import { useSalons } from '@/features/salons/hooks/useSalons';
+import { isNearby } from '@/features/salons/utils/distance';
 import { formatCity } from '@/features/salons/utils/salonFormat';
 import { CheckInButton } from '@/features/visits/components/CheckInButton';
 import { invalidateApiQueries } from '@/services/api/queryClient';
@@ -49,7 +50,7 @@ export function HomeScreen(): ReactElement {
         <Shortcuts />
         <OffersSection />
         <BookAgainSection />
-        <AreaSalonsSection salons={salons} />
+        <AreaSalonsSection salons={position ? salons.filter((salon) => isNearby(position, salon)) : salons} />
       </ScrollContent>
     </Screen>
   );

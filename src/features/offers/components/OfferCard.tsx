@@ -41,7 +41,7 @@ export function OfferCard({ offer, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 2, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  photo: { aspectRatio: 1.7, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   discount: { position: 'absolute', top: 10, left: 10 },
   body: { padding: spacing.md },
   text: { alignSelf: 'stretch' },

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   artworkArea: { flex: 1, maxWidth: 190, marginLeft: 'auto' },
   artwork: { position: 'absolute', width: '100%', aspectRatio: 570 / 348 },
   footer: { padding: PADDING, paddingTop: spacing.sm },
-  progress: { flexGrow: 1, flexBasis: 110 },
+  progress: { flexGrow: 1, flexBasis: '42%' },
 });

@@ -11,13 +11,13 @@ import { useGiftCards } from '@/features/gift-cards/hooks/useGiftCards';
 import { useOfferClaims } from '@/features/offers/hooks/useOfferClaims';
 import { formatDiscountValue } from '@/features/offers/utils/formatDiscount';
 import { formatCode } from '@/utils/codeFormat';
-import { copyCode } from '@/utils/copyCode';
 import { formatDate } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/joinDetails';
 import { formatCompactCents } from '@/utils/numberFormat';
 
 import { WalletItem } from './WalletItem';
 import { useVouchers } from '../hooks/useVouchers';
+import { copyCode } from '../utils/copyCode';
 
 /** The usable vouchers, offer claims and gift cards. It renders nothing when there are none. */
 export function Wallet(): ReactElement | null {

@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
 import { Button } from '@/components/shared/Button';
-import { CodeCard } from '@/components/shared/CodeCard';
 import { Gradient } from '@/components/shared/Gradient';
 import { Pill } from '@/components/shared/Pill';
 import { Screen } from '@/components/shared/Screen';
@@ -20,6 +19,7 @@ import type { ScreenProps } from '@/types/routes';
 import { formatDate } from '@/utils/dateFormat';
 import { formatCompactCents } from '@/utils/numberFormat';
 
+import { CodeCard } from '../components/CodeCard';
 import { useVoucher } from '../hooks/useVouchers';
 import { formatRewardValue } from '../utils/tiers';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
-import { CodePanel } from '@/components/shared/CodePanel';
 import { SuccessLayout } from '@/components/shared/SuccessLayout';
 import { Text } from '@/components/shared/Text';
 import type { ScreenProps } from '@/types/routes';
 import { formatDate } from '@/utils/dateFormat';
 
+import { CodePanel } from '../components/CodePanel';
 import { useVoucher } from '../hooks/useVouchers';
 import { formatRewardValue } from '../utils/tiers';
 

@@ -50,7 +50,7 @@ export function LocationPrompt({ onSearch }: { onSearch: (text: string) => void 
             <Button
               variant="text"
               icon="time-outline"
-              label={t('salons.search.recent', { city: searchedCity })}
+              label={t('salons.search.inCity', { city: searchedCity })}
               onPress={() => onSearch(searchedCity)}
             />
           )}

@@ -38,7 +38,13 @@ export function SalonPicker({ filters = [], onSelect }: Props): ReactElement {
           <SalonRow key={salon.id} salon={salon} onPress={() => onSelect(salon.id)} />
         ))}
       </ListCard>
-      <SectionHeader title={t('salons.picker.allSalons')} />
+      <SectionHeader
+        title={
+          area.searchText
+            ? t('salons.search.inCity', { city: area.searchText })
+            : t('salons.picker.allSalons')
+        }
+      />
     </Column>
   );
 

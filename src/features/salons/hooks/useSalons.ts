@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { alignToDeviceClock } from '@/features/offers/utils/alignToDeviceClock';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useApi } from '@/services/api/ApiProvider';
 import { readBody } from '@/services/api/client';
 import type { Salon, SalonSearchResult } from '@/services/api/schema';
@@ -34,7 +35,8 @@ export function useSalons({
     queryKey: ['salons', 'list', parameters],
     fetchPage: (cursor) => readBody(api.GET('/salons', { params: { query: { ...parameters, cursor } } })),
     enabled,
-    retainsPreviousItems: true,
+    // While offline, the previous items would remain under a search that they do not match.
+    retainsPreviousItems: useIsOnline(),
   });
   return position && query.data ? { ...query, data: sortByDistance(query.data, position) } : query;
 }

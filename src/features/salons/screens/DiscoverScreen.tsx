@@ -35,10 +35,9 @@ export function DiscoverScreen(): ReactElement {
   const salons = search.salonsQuery?.data ?? [];
   const { selectedSalon, selectSalon, listProps } = useSalonSelection(salons);
   const [isMapSelected, setIsMapSelected] = useState(windowHeight >= MIN_MAP_WINDOW_HEIGHT);
-  const [hasMapFailed, setHasMapFailed] = useState(false);
   const [controlsHeight, setControlsHeight] = useState(0);
 
-  const isMapAvailable = SalonMap !== null && !hasMapFailed && isOnline && selectedSalon !== undefined;
+  const isMapAvailable = SalonMap !== null && isOnline && selectedSalon !== undefined;
   const isMapVisible = isMapAvailable && isMapSelected;
   const mapHeight = windowHeight * MAP_HEIGHT_FRACTION;
   // The results cover the map while the keyboard covers their usual position.
@@ -53,7 +52,7 @@ export function DiscoverScreen(): ReactElement {
             selectedSalon={selectedSalon}
             insets={{ top: controlsHeight, bottom: radius.xl }}
             onPinPress={selectSalon}
-            onLoadFailure={() => setHasMapFailed(true)}
+            onLoadFailure={() => setIsMapSelected(false)}
           />
         </View>
       )}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { type FlatList, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -13,7 +13,7 @@ import { Screen } from '@/components/shared/Screen';
 import { useUnexpiredOffers } from '@/features/offers/hooks/useUnexpiredOffers';
 import { CheckInButton } from '@/features/visits/components/CheckInButton';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import type { Salon } from '@/services/api/schema';
+import type { PortfolioItem, Salon } from '@/services/api/schema';
 import { createStylesHook, radius, spacing } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
@@ -49,14 +49,21 @@ function SalonDetail({
   const offers = useUnexpiredOffers(salon.offers);
   const [tab, setTab] = useState<SalonTab>('services');
   const photoHeight = Math.round(useWindowDimensions().height / 3);
+  const listRef = useRef<FlatList<PortfolioItem>>(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+
+  function showOffers(): void {
+    setTab('offers');
+    listRef.current?.scrollToOffset({ offset: photoHeight });
+  }
 
   // The list's items are the portfolio, which is the only tab that is long enough to virtualise.
   return (
     <Screen variant="fullBleed">
       <SalonHeaderBar salon={salon} photoHeight={photoHeight} scrollOffset={scrollOffset} />
       <Animated.FlatList
+        ref={listRef}
         data={tab === 'portfolio' ? salon.portfolio : []}
         numColumns={3}
         keyExtractor={(item) => item.id}
@@ -72,7 +79,7 @@ function SalonDetail({
           <>
             <SalonPhotos photos={salon.photos} height={photoHeight} scrollOffset={scrollOffset} />
             <Column gap="sm" style={styles.overview}>
-              <SalonOverview salon={salon} offerCount={offers.length} onShowOffers={() => setTab('offers')} />
+              <SalonOverview salon={salon} offerCount={offers.length} onShowOffers={showOffers} />
               <SalonTabBar selectedTab={tab} onSelect={setTab} />
             </Column>
           </>

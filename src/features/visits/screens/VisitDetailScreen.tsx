@@ -17,7 +17,6 @@ import { SuccessLayout } from '@/components/shared/SuccessLayout';
 import { Text } from '@/components/shared/Text';
 import { PushPermissionCard } from '@/features/notifications/components/PushPermissionCard';
 import { usePhoneCall } from '@/features/salons/hooks/usePhoneCall';
-import { useTabNavigation } from '@/hooks/useTabNavigation';
 import type { Visit } from '@/services/api/schema';
 import type { ScreenProps } from '@/types/routes';
 import { formatLocalTime } from '@/utils/dateFormat';
@@ -42,12 +41,12 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>): ReactE
 
 function PendingVisit({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();
-  const openTab = useTabNavigation();
+  const navigation = useNavigation();
   return (
     <SuccessLayout
       title={t('visits.pending.title')}
       message={joinDetails(visit.salon.name, formatLocalTime(visit.localCreatedAt))}
-      primaryAction={{ label: t('common.done'), onPress: () => openTab('Home') }}
+      primaryAction={{ label: t('common.done'), onPress: () => navigation.goBack() }}
     >
       <GradientPanel>
         <Row gap="md">
@@ -65,7 +64,6 @@ function PendingVisit({ visit }: { visit: Visit }): ReactElement {
 function ApprovedVisit({ visit }: { visit: Visit }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTab = useTabNavigation();
   const { salon, amountCents = 0, pointsAwarded } = visit;
   return (
     <SuccessLayout
@@ -86,7 +84,7 @@ function ApprovedVisit({ visit }: { visit: Visit }): ReactElement {
         label: t('visits.approved.bookNext'),
         onPress: () => navigation.dispatch(StackActions.replace('Book', { salonId: salon.id })),
       }}
-      secondaryAction={{ label: t('common.done'), onPress: () => openTab('Home') }}
+      secondaryAction={{ label: t('common.done'), onPress: () => navigation.goBack() }}
     >
       <BalancePanel visit={visit} />
     </SuccessLayout>

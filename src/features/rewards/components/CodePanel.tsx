@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GradientPanel } from '@/components/shared/GradientPanel';
+import { IconButton } from '@/components/shared/IconButton';
+import { Column, Row } from '@/components/shared/Layout';
+import { Text } from '@/components/shared/Text';
 import { formatCode } from '@/utils/codeFormat';
-import { copyCode } from '@/utils/copyCode';
 
-import { GradientPanel } from './GradientPanel';
-import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { copyCode } from '../utils/copyCode';
 
 /** A voucher or gift card code with a copy button, on the brand gradient. */
 export function CodePanel({ code }: { code: string }): ReactElement {

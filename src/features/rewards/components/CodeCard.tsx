@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Column } from '@/components/shared/Layout';
+import { QrCode } from '@/components/shared/QrCode';
+import { Text } from '@/components/shared/Text';
 import { formatCode } from '@/utils/codeFormat';
-import { copyCode } from '@/utils/copyCode';
 
-import { Button } from './Button';
-import { Card } from './Card';
-import { Column } from './Layout';
-import { QrCode } from './QrCode';
-import { Text } from './Text';
+import { copyCode } from '../utils/copyCode';
 
 /** A voucher or gift card code as a QR code and as text, with a copy button. */
 export function CodeCard({ code }: { code: string }): ReactElement {
