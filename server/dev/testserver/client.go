@@ -12,6 +12,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tenfold/internal/model"
 )
@@ -104,14 +105,14 @@ func (c *Client) Patch(path string, body Body) *Response {
 func (c *Client) Upload(purpose string, content []byte) *Response {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
-	assert.NoError(c.server.t, errors.Join(form.WriteField("purpose", purpose), form.WriteField("file", string(content)), form.Close()))
+	require.NoError(c.server.t, errors.Join(form.WriteField("purpose", purpose), form.WriteField("file", string(content)), form.Close()))
 	return c.WithHeader("Content-Type", form.FormDataContentType()).Send(http.MethodPost, "/media", body.Bytes())
 }
 
 // SendJSON is Send with body encoded as JSON.
 func (c *Client) SendJSON(method, path string, body Body) *Response {
 	encodedBody, err := json.Marshal(body)
-	assert.NoError(c.server.t, err)
+	require.NoError(c.server.t, err)
 	return c.Send(method, path, encodedBody)
 }
 
