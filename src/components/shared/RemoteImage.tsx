@@ -10,7 +10,7 @@ import polishBottle from '@assets/artwork/polish-bottle.png';
 
 import { Artwork } from './Artwork';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'blurRadius' | 'onLoad'> {
+interface Props extends Pick<ImageProps, 'contentFit' | 'contentPosition' | 'blurRadius' | 'onLoad'> {
   /** A URL from the API. Without one, or when loading fails, a placeholder illustration appears. */
   url: string | undefined;
   /** The description for a screen reader. Without it the image is decorative. */
@@ -25,6 +25,7 @@ export function RemoteImage({
   label,
   isPrivate = false,
   contentFit = 'cover',
+  contentPosition,
   blurRadius,
   onLoad,
   style,
@@ -50,6 +51,7 @@ export function RemoteImage({
           <Image
             source={source}
             contentFit={contentFit}
+            contentPosition={contentPosition}
             blurRadius={blurRadius}
             cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
             transition={durationMs.short}
