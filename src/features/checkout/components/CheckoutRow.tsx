@@ -55,7 +55,7 @@ export function CheckoutRow({ checkout, onVoid }: Props): ReactElement {
             style={styles.trailing}
           >
             <Text variant="subtitle">{bill}</Text>
-            <Pill icon="arrow-undo" label={t('checkout.void.action')} />
+            <Pill tone="primary" icon="arrow-undo" label={t('checkout.void.action')} />
           </Touchable>
         ) : (
           <Column accessible style={styles.trailing}>

@@ -48,7 +48,7 @@ describe('opening hours', () => {
 });
 
 describe('settings', () => {
-  beforeEach(() => openSection('Booking settings and phone'));
+  beforeEach(() => openSection('Chairs and phone'));
 
   test('saves the slot capacity', async () => {
     await pressControl('Add a chair');

@@ -46,7 +46,9 @@ export function ScheduleHeader({ salonName, date, onSelectDate }: Props): ReactE
           {salonName}
         </Text>
         <Row gap="xs">
-          <Text variant="headline">{formatDate(date, isNarrow ? 'short' : 'medium')}</Text>
+          <Text variant="headline" style={styles.date}>
+            {formatDate(date, isNarrow ? 'short' : 'medium')}
+          </Text>
           <Icon name="chevron-down" size={18} />
         </Row>
       </Touchable>
@@ -67,5 +69,6 @@ export function ScheduleHeader({ salonName, date, onSelectDate }: Props): ReactE
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  date: { textTransform: 'capitalize' },
   dateButton: { flex: 1, minHeight: controlHeight.touchTarget, justifyContent: 'center' },
 });

@@ -11,7 +11,7 @@ export function GuestBookingScreen({ route }: ScreenProps<'GuestBooking'>): Reac
   const { t } = useTranslation();
   const date = route.params?.date;
   return (
-    <StaffSalonScreen title={t('schedule.customer.guest')}>
+    <StaffSalonScreen title={t('schedule.guest.title')}>
       {(salon) =>
         salon.services[0] ? (
           <GuestBookingForm

@@ -59,8 +59,12 @@ export function ScheduleScreen(): ReactElement {
               />
             )}
             <ScheduleTotals schedule={schedule} isToday={selectedDate === undefined} />
-            <PushPermissionCard />
-            <NextRequestSection />
+            {!bookingsQuery.isLoadingError && (
+              <>
+                <PushPermissionCard />
+                <NextRequestSection />
+              </>
+            )}
             <Row gap="sm" justify="space-between" wraps style={styles.heading}>
               <Text variant="title" role="heading">
                 {t('schedule.title')}
