@@ -88,8 +88,8 @@ test('does not replace a newer preview with a slow response', async () => {
 
   releaseResponse();
 
-  // The start screen, behind the editor, lists Cherry once the app has received the response.
-  await waitFor(() => expect(screen.getAllByText('Cherry', { includeHiddenElements: true })).toHaveLength(2));
+  // The app fetches the list when the tab opens, and again after each of the three responses.
+  await waitFor(() => expect(api.server.listRequests('GET /tryons')).toHaveLength(4));
   expect(screen.getByLabelText(/Daisy on your hand/)).toBeVisible();
 });
 
