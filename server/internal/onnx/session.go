@@ -2,6 +2,7 @@
 package onnx
 
 import (
+	"errors"
 	"fmt"
 	"os"
 	"slices"
@@ -40,7 +41,7 @@ type Session struct {
 }
 
 // NewSession converts and loads model. LoadRuntime must have succeeded.
-func NewSession(model *tflite.Model) (*Session, error) {
+func NewSession(model *tflite.Model) (_ *Session, err error) {
 	converted, err := convertModel(model)
 	if err != nil {
 		return nil, err
@@ -49,7 +50,7 @@ func NewSession(model *tflite.Model) (*Session, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create session options: %w", err)
 	}
-	defer options.Destroy()
+	defer func() { err = errors.Join(err, options.Destroy()) }()
 	// Callers run independent inputs in parallel, so each run stays on its caller's thread.
 	if err := options.SetIntraOpNumThreads(1); err != nil {
 		return nil, fmt.Errorf("set session thread count: %w", err)
@@ -62,20 +63,20 @@ func NewSession(model *tflite.Model) (*Session, error) {
 }
 
 // Run returns the flattened outputs of the model for input, in the model's order.
-func (s *Session) Run(input []float32) ([][]float32, error) {
+func (s *Session) Run(input []float32) (_ [][]float32, err error) {
 	inputTensor, err := ort.NewTensor(s.inputShape, input)
 	if err != nil {
 		return nil, fmt.Errorf("create input tensor of shape %v: %w", s.inputShape, err)
 	}
-	defer inputTensor.Destroy()
+	defer func() { err = errors.Join(err, inputTensor.Destroy()) }()
 	outputTensors := make([]ort.Value, s.outputCount)
 	if err := s.session.Run([]ort.Value{inputTensor}, outputTensors); err != nil {
 		return nil, fmt.Errorf("run session: %w", err)
 	}
 	outputs := make([][]float32, s.outputCount)
 	for index, tensor := range outputTensors {
-		defer tensor.Destroy()
 		outputs[index] = slices.Clone(tensor.(*ort.Tensor[float32]).GetData())
+		err = errors.Join(err, tensor.Destroy())
 	}
-	return outputs, nil
+	return outputs, err
 }

@@ -34,7 +34,7 @@ type searchRound struct {
 var searchRounds = []searchRound{
 	{scales: []float64{1, 1.6}, angleCount: 1},
 	{scales: []float64{2.5}, angleCount: 4},
-	{scales: []float64{0.9, 1.4}, angleCount: 8, skipsPalmModel: true, minNailCount: 3},
+	{scales: []float64{0.9, 1.4}, angleCount: 8, skipsPalmModel: true, minNailCount: 4},
 }
 
 func (r searchRound) listViews(photo *image.RGBA) []crop {
