@@ -18,6 +18,8 @@ interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
   emptyState: ReactElement;
   /** The height of one skeleton row. */
   rowHeight: number;
+  /** Replaces the plain blocks of the first load. */
+  skeleton?: ReactElement;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -26,6 +28,7 @@ export function QueryList<Item extends { id: string }>({
   query,
   emptyState,
   rowHeight,
+  skeleton,
   contentContainerStyle,
   ...listProps
 }: Props<Item>): ReactElement {
@@ -49,7 +52,9 @@ export function QueryList<Item extends { id: string }>({
       ListEmptyComponent={
         <QueryContent
           query={query}
-          skeleton={<ListSkeleton rowHeight={rowHeight} columnCount={listProps.numColumns ?? 1} />}
+          skeleton={
+            skeleton ?? <ListSkeleton rowHeight={rowHeight} columnCount={listProps.numColumns ?? 1} />
+          }
         >
           {() => emptyState}
         </QueryContent>
