@@ -6,6 +6,7 @@ import { FieldError } from '@/components/shared/FieldError';
 import { IconBadge } from '@/components/shared/IconBadge';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
+import { Text } from '@/components/shared/Text';
 import { TextField } from '@/components/shared/TextField';
 import { formatAddress } from '@/features/salons/utils/salonFormat';
 import { useTryOn } from '@/features/try-on/hooks/useTryOns';
@@ -76,6 +77,9 @@ export function ReviewStep({
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        {t('bookings.review.terms')}
+      </Text>
     </>
   );
 }

@@ -43,6 +43,24 @@ test('lists each completed service once under "Book again"', async () => {
   expect(await screen.findByLabelText(/^Book .+ again$/)).toHaveAccessibleName('Book Gel manicure again');
 });
 
+test('the Favourites shortcut shows how to save the first salon', async () => {
+  await renderApp(createFakeApi());
+
+  await pressControl('Favourites');
+
+  expect(await screen.findByText('Tap the heart on a salon to save it')).toBeVisible();
+});
+
+test('"Book again" asks for a service when the previous one is archived', async () => {
+  const api = createFakeApi();
+  api.customer.pastBookings.push(buildBooking({ status: 'completed', serviceId: 'archived-service' }));
+  await renderApp(api);
+
+  await pressControl('Book Gel manicure again');
+
+  expect(await screen.findByText('What would you like?')).toBeVisible();
+});
+
 test('loads the balance on Retry after a failure', async () => {
   const api = createFakeApi();
   api.server.setError('GET /rewards', 'internal_error');

@@ -31,7 +31,7 @@ export function OfferCard({ offer, onPress }: Props): ReactElement {
             {offer.title}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-            {joinDetails(offer.salon.name, distanceText)}
+            {joinDetails(offer.salon.name, distanceText ?? offer.salon.city)}
           </Text>
         </Column>
         <OfferStatusPill offer={offer} />
