@@ -3,18 +3,13 @@ import { expect, type Page } from '@playwright/test';
 import { fillField, locateButton, locateText, openTab, pressButton } from './support/actions';
 import { locateBalance } from './support/customerActions';
 import { callApi, createFixture } from './support/devServer';
+import { applyCode, enterBill } from './support/staffActions';
 import { test } from './support/test';
-
-async function enterBill(staffPage: Page, dollars: string) {
-  for (const digit of dollars) await pressButton(staffPage, digit);
-}
 
 async function startCheckoutWithCode(staffPage: Page, code: string) {
   await pressButton(staffPage, 'New checkout');
   await enterBill(staffPage, '42');
-  await pressButton(staffPage, 'Scan or enter a code');
-  await fillField(staffPage, 'Voucher or gift card code', code);
-  await pressButton(staffPage, 'Apply');
+  await applyCode(staffPage, code);
 }
 
 test('acceptance check 1: a new customer has 0 points, disabled tiers and no history', async ({

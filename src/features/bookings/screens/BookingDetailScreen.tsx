@@ -24,8 +24,8 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
   return (
     <QueryScreen query={bookingQuery} title={title} skeletonHeights={[64, 84, 200, 44]}>
       {(booking) => {
-        const isOpen =
-          ['requested', 'confirmed'].includes(booking.status) && countDaysUntil(booking.localStart) >= 0;
+        const dayCount = countDaysUntil(booking.localStart);
+        const isOpen = ['requested', 'confirmed'].includes(booking.status) && dayCount >= 0;
         return (
           <Screen key={booking.id}>
             <ScreenHeader title={title} />
@@ -34,7 +34,12 @@ export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): Re
                 <Text variant="display" role="heading">
                   {formatBookingHeadline(booking)}
                 </Text>
-                <Text color="onSurfaceVariant">{formatSlot(booking)}</Text>
+                <Text color="onSurfaceVariant">
+                  {formatSlot(
+                    booking,
+                    booking.status === 'confirmed' && dayCount < 7 ? 'monthDayLong' : 'short',
+                  )}
+                </Text>
               </Column>
               <BookingStatusCard booking={booking} />
               <BookingSummary booking={booking} isOpen={isOpen} />

@@ -13,8 +13,11 @@ export function countDaysUntil({ date, utcOffsetMin }: LocalTime): number {
 }
 
 /** Gives "Sat, Jan 16 · 10:30–11:30 AM". */
-export function formatSlot({ localStart, localEnd }: Slot): string {
-  return joinDetails(formatDate(localStart.date, 'short'), formatTimeRange(localStart, localEnd));
+export function formatSlot(
+  { localStart, localEnd }: Slot,
+  dateStyle: 'short' | 'monthDayLong' = 'short',
+): string {
+  return joinDetails(formatDate(localStart.date, dateStyle), formatTimeRange(localStart, localEnd));
 }
 
 export function formatBookingHeadline({ status, localStart }: Booking): string {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SkeletonBlocks } from '@/components/feedback/Skeleton';
+import { Skeleton, SkeletonShape } from '@/components/feedback/Skeleton';
 import { Carousel } from '@/components/shared/Carousel';
-import { Column } from '@/components/shared/Layout';
+import { Column, Row } from '@/components/shared/Layout';
 import { SectionHeader } from '@/components/shared/SectionHeader';
 import { OfferCard } from '@/features/offers/components/OfferCard';
 import { useOffers } from '@/features/offers/hooks/useOffers';
@@ -15,7 +15,19 @@ export function OffersSection(): ReactElement | null {
   const navigation = useNavigation();
   const cardWidth = useIsNarrowLayout() ? 256 : 216;
   const { data: offers = [], isLoading } = useOffers();
-  if (offers.length === 0) return isLoading ? <SkeletonBlocks heights={[28, 200]} /> : null;
+
+  if (isLoading) {
+    return (
+      <Skeleton>
+        <SkeletonShape height={26} width="40%" />
+        <Row gap="md">
+          <SkeletonShape height={196} width={cardWidth} />
+          <SkeletonShape height={196} width={cardWidth} />
+        </Row>
+      </Skeleton>
+    );
+  }
+  if (offers.length === 0) return null;
   return (
     <Column gap="md">
       <SectionHeader

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
@@ -24,6 +25,7 @@ import { Shortcuts } from '../components/Shortcuts';
 
 /** The sections are siblings that each load their own data, so all requests start together. */
 export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
   const queryClient = useQueryClient();
   const rewardsQuery = useRewards();
   const { position, searchText } = useArea();
@@ -31,11 +33,12 @@ export function HomeScreen(): ReactElement {
   const salonsQuery = useSalons({ searchText, enabled: hasArea });
   const salons = hasArea ? (salonsQuery.data ?? []) : [];
   const [nearestSalon] = salons;
+  const nearestCity = nearestSalon ? formatCity(nearestSalon) : t('home.nearYou');
 
   return (
     <Screen>
       <ScrollContent onRefresh={() => invalidateApiQueries(queryClient)}>
-        <Greeting areaName={searchText ?? (nearestSalon && formatCity(nearestSalon))} />
+        <Greeting areaName={position ? nearestCity : searchText} />
         <QueryContent
           query={rewardsQuery}
           isCompact

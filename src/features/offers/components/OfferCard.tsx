@@ -23,7 +23,11 @@ export function OfferCard({ offer, onPress }: Props): ReactElement {
   const distanceText = useDistanceText(offer.salon);
   return (
     <Card padding="none" onPress={onPress}>
-      <RemoteImage url={offer.photo?.thumbnailUrl} style={styles.photo} />
+      <RemoteImage
+        url={offer.photo?.thumbnailUrl}
+        contentPosition={{ top: '10%', left: '50%' }}
+        style={styles.photo}
+      />
       <Pill tone="photo" label={formatDiscount(offer)} style={styles.discount} />
       <Column gap="sm" align="flex-start" style={styles.body}>
         <Column style={styles.text}>
@@ -41,7 +45,7 @@ export function OfferCard({ offer, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 1.7, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  photo: { aspectRatio: 2.1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   discount: { position: 'absolute', top: 10, left: 10 },
   body: { padding: spacing.md },
   text: { alignSelf: 'stretch' },

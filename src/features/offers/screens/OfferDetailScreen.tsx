@@ -28,7 +28,7 @@ import { formatDiscount } from '../utils/formatDiscount';
 export function OfferDetailScreen({ route }: ScreenProps<'OfferDetail'>): ReactElement {
   const offerQuery = useOffer(route.params.offerId);
   return (
-    <QueryScreen query={offerQuery} skeletonHeights={[268, 80, 88]}>
+    <QueryScreen query={offerQuery} skeletonHeights={[298, 80, 88]}>
       {(offer) => <OfferDetail key={offer.id} fetchedOffer={offer} onRefresh={offerQuery.refetch} />}
     </QueryScreen>
   );
@@ -94,5 +94,5 @@ function OfferDetail({
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 4 / 3, borderRadius: radius.xl },
+  photo: { aspectRatio: 1.2, borderRadius: radius.xl },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
 import { QueryList } from '@/components/shared/QueryList';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -19,6 +20,7 @@ export function OffersScreen({ navigation }: ScreenProps<'Offers'>): ReactElemen
       <QueryList
         query={useOffers()}
         rowHeight={270}
+        skeleton={<PhotoCardsSkeleton />}
         renderItem={({ item }) => (
           <OfferCard offer={item} onPress={() => navigation.navigate('OfferDetail', { offerId: item.id })} />
         )}

@@ -32,9 +32,12 @@ export function TierCard({ tier, onRedeem }: Props): ReactElement {
         <Text variant="headline" color={isLocked ? 'onSurfaceVariant' : 'onSurface'}>
           {t('rewards.tier.value', { value: formatCompactCents(tier.valueCents) })}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant">
-          {t('rewards.points', { points: formatInteger(tier.pointsCost) })}
-        </Text>
+        <Row gap="xs">
+          {isLocked && <Icon name="lock-closed" size={12} color="onSurfaceVariant" />}
+          <Text variant="caption" color="onSurfaceVariant">
+            {t('rewards.points', { points: formatInteger(tier.pointsCost) })}
+          </Text>
+        </Row>
       </Column>
       {isLocked ? (
         <Row
@@ -43,9 +46,8 @@ export function TierCard({ tier, onRedeem }: Props): ReactElement {
           role="button"
           aria-disabled
           aria-label={`${redeemLabel}, ${missingPointsText}`}
-          style={styles.lock}
+          style={styles.missingPoints}
         >
-          <Icon name="lock-closed" size={12} color="onSurfaceVariant" />
           <Text variant="captionBold" color="onSurfaceVariant">
             {missingPointsText}
           </Text>
@@ -73,9 +75,8 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
     paddingVertical: spacing.md,
   },
-  lock: {
-    gap: 3,
-    minWidth: 88,
+  missingPoints: {
+    minWidth: 86,
     minHeight: controlHeight.compactButton,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.full,

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
-import { SkeletonBlocks } from '@/components/feedback/Skeleton';
 import { Button } from '@/components/shared/Button';
 import { Column } from '@/components/shared/Layout';
 import { ListCard } from '@/components/shared/ListCard';
@@ -14,9 +13,10 @@ import { SectionHeader } from '@/components/shared/SectionHeader';
 import { TabHeader } from '@/components/shared/TabHeader';
 import { invalidateApiQueries } from '@/services/api/queryClient';
 
-import { BALANCE_CARD_HEIGHT, BalanceCard } from '../components/BalanceCard';
+import { BalanceCard } from '../components/BalanceCard';
 import { NoPointsEntries } from '../components/NoPointsEntries';
 import { PointsEntryRow } from '../components/PointsEntryRow';
+import { RewardsSkeleton } from '../components/RewardsSkeleton';
 import { TierList } from '../components/TierList';
 import { Wallet } from '../components/Wallet';
 import { usePointsEntries, useRewards } from '../hooks/useRewards';
@@ -38,10 +38,7 @@ export function RewardsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('common.tabs.rewards')} />
       <ScrollContent onRefresh={() => invalidateApiQueries(queryClient)}>
-        <QueryContent
-          query={rewardsQuery}
-          skeleton={<SkeletonBlocks heights={[BALANCE_CARD_HEIGHT, 32, 116]} />}
-        >
+        <QueryContent query={rewardsQuery} skeleton={<RewardsSkeleton />}>
           {(rewards) => (
             <Column gap="md">
               <BalanceCard

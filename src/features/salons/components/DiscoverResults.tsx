@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
 import { Row } from '@/components/shared/Layout';
 import { QueryList } from '@/components/shared/QueryList';
 import { Text } from '@/components/shared/Text';
@@ -61,6 +62,7 @@ export function DiscoverResults({ search, listProps, viewToggle }: Props): React
         key={[searchText, ...filters].join()}
         query={salonsQuery}
         rowHeight={SALON_CARD_HEIGHT}
+        skeleton={<PhotoCardsSkeleton />}
         initialNumToRender={4}
         renderItem={({ item }) => <SalonCard salon={item} />}
         emptyState={<NoSalonsFound onReset={searchText || filters.length > 0 ? resetSearch : undefined} />}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { SkeletonBlocks } from '@/components/feedback/Skeleton';
+import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
 import { Button } from '@/components/shared/Button';
 import { Column } from '@/components/shared/Layout';
 import { ScrollContent } from '@/components/shared/ScrollContent';
@@ -10,7 +10,6 @@ import { usePermission } from '@/hooks/usePermission';
 import { usePreference } from '@/services/preferences';
 import { useServices } from '@/services/ServicesContext';
 
-import { SALON_CARD_HEIGHT } from './SalonCard';
 import { searchedCityPreference } from '../hooks/useArea';
 import { useLocationFix } from '../hooks/usePosition';
 
@@ -23,7 +22,7 @@ export function LocationPrompt({ onSearch }: { onSearch: (text: string) => void 
   const [searchedCity] = usePreference(searchedCityPreference);
 
   if (!status || locationFix.isFetching) {
-    return <SkeletonBlocks heights={[SALON_CARD_HEIGHT, SALON_CARD_HEIGHT]} hasGutter />;
+    return <PhotoCardsSkeleton hasGutter />;
   }
 
   const state = status === 'granted' ? 'unavailable' : status;

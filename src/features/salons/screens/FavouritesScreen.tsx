@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
 import { QueryList } from '@/components/shared/QueryList';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
@@ -19,6 +20,7 @@ export function FavouritesScreen(): ReactElement {
       <QueryList
         query={favouritesQuery}
         rowHeight={SALON_CARD_HEIGHT}
+        skeleton={<PhotoCardsSkeleton />}
         renderItem={({ item }) => <SalonCard salon={item} />}
         emptyState={
           <EmptyState

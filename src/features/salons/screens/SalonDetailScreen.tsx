@@ -18,6 +18,7 @@ import { createStylesHook, radius, spacing } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 import { PortfolioThumbnail } from '../components/PortfolioThumbnail';
+import { SalonDetailSkeleton } from '../components/SalonDetailSkeleton';
 import { SalonHeaderBar } from '../components/SalonHeaderBar';
 import { SalonHours } from '../components/SalonHours';
 import { SalonOffers } from '../components/SalonOffers';
@@ -30,7 +31,7 @@ import { useSalon } from '../hooks/useSalons';
 export function SalonDetailScreen({ route }: ScreenProps<'SalonDetail'>): ReactElement {
   const salonQuery = useSalon(route.params.salonId);
   return (
-    <QueryScreen query={salonQuery} skeletonHeights={[160, 48, 100, 56, 56, 56]}>
+    <QueryScreen query={salonQuery} skeleton={<SalonDetailSkeleton />}>
       {(salon) => <SalonDetail key={salon.id} salon={salon} onRefresh={salonQuery.refetch} />}
     </QueryScreen>
   );

@@ -3,7 +3,7 @@ import type { MapRegion } from '@/services/salonMap';
 
 import { isNearby, sortByDistance } from './distance';
 
-const MAX_POSITION_COUNT = 5;
+const MAX_POSITION_COUNT = 6;
 const MIN_DELTA_DEG = 0.012;
 /** Leaves room for the labels of the outermost pins. */
 const MARGIN_FACTOR = 1.45;
