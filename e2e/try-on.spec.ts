@@ -113,3 +113,32 @@ test('carries the design, shape and length into a booking', async ({ openApp }) 
   const { items } = await callApi('GET /bookings?period=upcoming', { user: customer });
   expect(items).toMatchObject([{ design: { name: 'Peach Aura', shape: 'coffin', length: 'medium' } }]);
 });
+
+test('zooms the preview on a double tap', async ({ openApp }) => {
+  const page = await openApp({ user: (await createFixture()).customer, launchLink });
+  await pressButton(page, 'Sample hand, tan skin');
+  const preview = page.getByRole('img', { name: 'Peach Aura on your hand' });
+
+  await preview.dblclick({ position: { x: 195, y: 120 } });
+
+  await expect
+    .poll(async () => (await preview.boundingBox()).width)
+    .toBeGreaterThan(2 * page.viewportSize().width);
+});
+
+test('rotates a nail by its handle', async ({ openApp }) => {
+  const { customer } = await createFixture();
+  const page = await openApp({ user: customer, launchLink });
+  await pressButton(page, 'Sample hand, tan skin');
+  await pressButton(page, 'Adjust nails');
+  await locateOption(page, 'Nail 3 of 5').click();
+  const { x, y, width } = await locateOption(page, 'Nail 3 of 5').boundingBox();
+
+  await page.mouse.move(x + width / 2, y - 20);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 35, y, { steps: 20 });
+  await page.mouse.up();
+  await pressButton(page, 'Done');
+
+  await expect.poll(async () => (await listTryOns(customer))[0].nailBoxes[2].angleDeg).toBeGreaterThan(30);
+});

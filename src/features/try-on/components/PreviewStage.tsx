@@ -15,6 +15,9 @@ import { CompareButton } from './CompareButton';
 import { formatPreviewLabel } from '../utils/manicure';
 import { frameNails, getPhotoSize, type Size } from '../utils/photoFrame';
 
+/** The status bar sits on the background colour, which fades into the photo over this height. */
+const SCRIM_FADE_HEIGHT = 36;
+
 interface Props {
   photo: Media;
   tryOn: TryOn | undefined;
@@ -67,8 +70,9 @@ export function PreviewStage({ photo, tryOn, isRendering = false, header, notice
         </View>
       </ZoomableView>
       <LinearGradient
-        colors={[`${colors.background}CC`, `${colors.background}00`]}
-        style={[styles.statusBarScrim, { height: top * 1.6 }]}
+        colors={[colors.background, `${colors.background}00`]}
+        locations={[top / (top + SCRIM_FADE_HEIGHT), 1]}
+        style={[styles.statusBarScrim, { height: top + SCRIM_FADE_HEIGHT }]}
       />
       {header}
       <OfflineBanner />

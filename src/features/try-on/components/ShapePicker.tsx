@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import type { NailShape } from '@/services/api/schema';
@@ -37,7 +37,15 @@ export function ShapePicker({ allowedShapes, selectedShape, onSelect }: Props): 
   }
 
   return (
-    <Row wraps role="radiogroup" aria-label={t('tryOn.editor.shape')}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.options}
+      role="radiogroup"
+      aria-label={t('tryOn.editor.shape')}
+    >
       {nailShapes.map((shape) => {
         const isSelected = shape === selectedShape;
         const isAllowed = allowedShapes.includes(shape);
@@ -68,14 +76,16 @@ export function ShapePicker({ allowedShapes, selectedShape, onSelect }: Props): 
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  row: { marginHorizontal: -spacing.lg },
+  options: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
   option: {
     flexGrow: 1,
-    minWidth: '19%',
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
