@@ -55,7 +55,8 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStylesHook((colors) => ({
   track: { padding: spacing.xs, borderRadius: radius.xl, backgroundColor: colors.surfaceVariant },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: controlHeight.chip,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
