@@ -33,14 +33,14 @@ test('shows why a void failed', async () => {
 
 test('omits Void when canVoid is false', async () => {
   await renderCheckoutList({ canVoid: false });
-  await screen.findByText('$42.00 · Maya Reyes');
+  await screen.findByText('Maya Reyes');
 
   expect(screen.queryByText('Void')).toBeNull();
 });
 
 test.each([
-  ['a deleted account', { customerName: '' }, '$42.00 · Deleted account'],
-  ['no visit', { customerName: '', visitId: undefined }, '$42.00 · No check-in'],
+  ['a deleted account', { customerName: '' }, 'Deleted account'],
+  ['no visit', { customerName: '', visitId: undefined }, 'No check-in'],
 ])('labels a checkout with %s', async (_name, overrides, expectedTitle) => {
   await renderCheckoutList(overrides);
 

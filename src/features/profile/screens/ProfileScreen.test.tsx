@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { createColors } from '@/theme/colors';
 import { createFakeApi } from '@dev/fakes/api/createFakeApi';
@@ -49,7 +50,8 @@ test('shows the toggles off when the permission is denied', async () => {
   await renderProfile('denied');
   await screen.findByText('Open Settings');
 
-  expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(3);
+  // Testing Library cannot read the checked state of Android's native switch.
+  expect(screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.value)).toEqual([false, false, false]);
 });
 
 test('offers Settings when the permission is denied', async () => {
