@@ -27,7 +27,7 @@ export function TierCard({ tier, onRedeem }: Props): ReactElement {
   const missingPointsText = t('rewards.tier.missingPoints', { points: formatInteger(tier.missingPoints) });
 
   return (
-    <Card gap="sm" style={isNarrowLayout ? styles.row : styles.tile}>
+    <Card padding={isNarrowLayout ? 'lg' : 'sm'} gap="sm" style={isNarrowLayout ? styles.row : styles.tile}>
       <Column align={isNarrowLayout ? 'flex-start' : 'center'}>
         <Text variant="headline" color={isLocked ? 'onSurfaceVariant' : 'onSurface'}>
           {t('rewards.tier.value', { value: formatCompactCents(tier.valueCents) })}
@@ -66,7 +66,7 @@ export function TierCard({ tier, onRedeem }: Props): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tile: { flexGrow: 1, minWidth: '31.5%', padding: spacing.sm, paddingTop: spacing.md },
+  tile: { flexGrow: 1, minWidth: '31.5%', paddingTop: spacing.md },
   row: {
     width: '100%',
     flexDirection: 'row',
