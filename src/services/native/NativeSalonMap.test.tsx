@@ -10,6 +10,7 @@ jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Ma
 jest.useFakeTimers();
 
 const region = { latitude: 30, longitude: -97, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+const insets = { top: 120, bottom: 24 };
 
 function renderMap() {
   Constants.expoConfig.extra.hasMapKey = { [Platform.OS]: true };
@@ -17,7 +18,7 @@ function renderMap() {
   const handlers = { onPinPress: jest.fn(), onLoadFailure: jest.fn() };
   const mapView = { animateToRegion: jest.fn() };
   const pin = { id: 'salon-1', lat: 30, lng: -97, accessibilityLabel: 'Pin', content: <View /> };
-  render(<SalonMap region={region} pins={[pin]} userPosition={null} {...handlers} />, {
+  render(<SalonMap region={region} pins={[pin]} userPosition={null} insets={insets} {...handlers} />, {
     createNodeMock: () => mapView,
   });
   return { ...handlers, mapView };
@@ -43,6 +44,20 @@ test('moves to the region once the map has loaded', () => {
   fireEvent(screen.root, 'mapLoaded');
 
   expect(mapView.animateToRegion.mock.lastCall[0]).toEqual(region);
+});
+
+test('sets no padding before the map has loaded', () => {
+  renderMap();
+
+  expect(screen.root.props.mapPadding).toBeUndefined();
+});
+
+test('pads the loaded map by the insets', () => {
+  renderMap();
+
+  fireEvent(screen.root, 'mapLoaded');
+
+  expect(screen.root.props.mapPadding).toMatchObject(insets);
 });
 
 test('reports a failure when the map has not loaded after 15 s', () => {

@@ -50,7 +50,8 @@ function NativeSalonMap({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       initialRegion={region}
-      mapPadding={{ ...insets, left: 0, right: 0 }}
+      // On Android, a padding change between layout and the map's start throws a NullPointerException.
+      mapPadding={isLoaded ? { ...insets, left: 0, right: 0 } : undefined}
       paddingAdjustmentBehavior="never"
       customMapStyle={createMapStyle(scheme)}
       showsUserLocation={userPosition !== null}
@@ -64,7 +65,8 @@ function NativeSalonMap({
     >
       {pins.map((pin) => (
         <Marker
-          key={pin.id}
+          // Android redraws a marker only when its size changes, so new colours need a new marker.
+          key={`${pin.id} ${scheme}`}
           accessibilityLabel={pin.accessibilityLabel}
           coordinate={{ latitude: pin.lat, longitude: pin.lng }}
           anchor={{ x: 0.5, y: 0.5 }}
