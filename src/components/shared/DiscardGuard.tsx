@@ -1,4 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +14,13 @@ import { ConfirmSheet } from './ConfirmSheet';
 export function DiscardGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedEdits, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedEdits, ({ data }) => {
+    setBlockedAction(data.action);
+    // A link can close several screens at once, and only the focused one can show a sheet.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+  });
 
   if (!blockedAction) return null;
   return (

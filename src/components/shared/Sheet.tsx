@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,10 +24,13 @@ interface Props {
  * A bottom sheet, open while it is mounted. It covers toasts, so its content shows errors inline.
  * iOS cannot present two sibling sheets at once.
  */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+  useEffect(() => Keyboard.dismiss(), []);
+
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: durationMs.medium })), [progress]);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -34,6 +38,8 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
 
+  // A Modal would also cover a screen that a link or a notification opens above its own.
+  if (!isScreenFocused) return null;
   return (
     <Modal
       transparent

@@ -155,6 +155,28 @@ test('asks before discarding a typed bill', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
+test('asks before a link discards a typed bill behind another screen', async () => {
+  const { links } = await renderCheckout();
+  await pressControl('7');
+  links.incomingLinks.emit('tenfold://inbox');
+  await screen.findByText("You're all caught up");
+
+  links.incomingLinks.emit('tenfold://staff/queue');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
+test('unmounts the camera while a link shows another screen', async () => {
+  const { links } = await renderCheckout();
+  await pressControl('Scan or enter a code');
+  await screen.findByLabelText('QR code content');
+
+  links.incomingLinks.emit('tenfold://inbox');
+
+  await screen.findByText("You're all caught up");
+  expect(screen.queryByLabelText('QR code content', { includeHiddenElements: true })).toBeNull();
+});
+
 test('requires a bill above 0 without a visit', async () => {
   await renderApp(api, { launchLink: 'tenfold://staff/checkout' });
 

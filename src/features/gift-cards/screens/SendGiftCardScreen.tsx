@@ -1,7 +1,6 @@
 import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { object } from 'yup';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
@@ -36,7 +35,6 @@ export function SendGiftCardScreen({ route }: ScreenProps<'SendGiftCard'>): Reac
     initialValues: { email: '', message: '' },
     validationSchema: transferSchema,
     onSubmit: () => {
-      Keyboard.dismiss();
       transferGiftCard.reset();
       setIsConfirmOpen(true);
     },
