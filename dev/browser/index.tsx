@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Appearance } from 'react-native';
 
 import { App } from '@/App';
 import { nativeNetwork } from '@/services/native/nativeNetwork';
@@ -20,6 +21,9 @@ declare global {
     tenfoldServices: typeof services;
   }
 }
+
+// react-native-web lacks setColorScheme, and the preview has no native controls that need it.
+Object.assign(Appearance, { setColorScheme: () => undefined });
 
 const services = {
   ...createFakeServices(window.tenfoldTestSettings ?? { apiUrl: getDevApiUrl(window.location.hostname) }),

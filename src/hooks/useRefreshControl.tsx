@@ -8,6 +8,7 @@ import { useIsOnline } from './useIsOnline';
 /** Returns a pull-to-refresh control that spins only for a refresh that the user started. */
 export function useRefreshControl(
   onRefresh: (() => Promise<unknown>) | undefined,
+  topInset?: number,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -21,6 +22,7 @@ export function useRefreshControl(
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
       }}
+      progressViewOffset={topInset}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

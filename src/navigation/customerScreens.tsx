@@ -30,7 +30,12 @@ export const customerScreens = (
   <Stack.Group>
     <Stack.Screen name="CustomerTabs" component={CustomerTabs} />
     <Stack.Screen name="SalonDetail" component={SalonDetailScreen} />
-    <Stack.Screen name="PortfolioViewer" component={PortfolioViewerScreen} />
+    <Stack.Screen
+      name="PortfolioViewer"
+      component={PortfolioViewerScreen}
+      // A drag pans the zoomed photo, so the back gesture starts only at the screen's edge.
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <Stack.Screen name="Favourites" component={FavouritesScreen} />
     <Stack.Screen name="SelectTryOnSalon" component={SelectTryOnSalonScreen} />
     <Stack.Screen name="Book" component={BookScreen} />

@@ -13,6 +13,7 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   const { bottom } = useSafeAreaInsets();
   return {
     headerShown: false,
+    tabBarAllowFontScaling: false, // Large text would overflow the badge.
     tabBarLabelPosition: 'below-icon',
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, elevation: 0 },
     tabBarBadgeStyle: {

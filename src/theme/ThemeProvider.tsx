@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { type Preference, usePreference } from '@/services/preferences';
@@ -32,6 +32,13 @@ export function ThemeProvider({ themeRole, children }: Props): ReactElement {
     () => ({ scheme, colors: createColors(scheme, themeRole) }),
     [scheme, themeRole],
   );
+
+  // System pickers, scroll indicators and Android's navigation bar follow the native scheme.
+  useEffect(
+    () => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    [appearance],
+  );
+
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,12 +15,14 @@ export function LaunchScreen({ userQuery }: { userQuery: UseQueryResult<User> })
   if (hasQueryFailed(userQuery)) {
     return (
       <Screen>
+        <StatusBar style="auto" />
         <QueryFailure query={userQuery} />
       </Screen>
     );
   }
   return (
     <Gradient style={styles.splash}>
+      <StatusBar style="light" />
       <Wordmark />
     </Gradient>
   );

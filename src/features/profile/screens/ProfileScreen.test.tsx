@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Switch } from 'react-native';
+import { Appearance, Switch } from 'react-native';
 
 import { createColors } from '@/theme/colors';
 import { createFakeApi } from '@dev/fakes/api/createFakeApi';
@@ -69,6 +69,16 @@ test('applies the dark appearance', async () => {
   await pressControl('Dark', 'radio');
 
   expect(screen.getByText('Display')).toHaveStyle({ color: createColors('dark', 'customer').onSurface });
+});
+
+test('applies the selected appearance to native controls', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderProfile();
+
+  await pressControl('Appearance');
+  await pressControl('Dark', 'radio');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('applies the selected language', async () => {

@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryScreen } from '@/components/feedback/QueryScreen';
@@ -47,6 +48,7 @@ function SalonDetail({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
   const offers = useUnexpiredOffers(salon.offers);
   const [tab, setTab] = useState<SalonTab>('services');
   const photoHeight = Math.round(useWindowDimensions().height / 3);
@@ -75,7 +77,7 @@ function SalonDetail({
         )}
         columnWrapperStyle={styles.gridRow}
         onScroll={handleScroll}
-        refreshControl={useRefreshControl(onRefresh)}
+        refreshControl={useRefreshControl(onRefresh, top)}
         ListHeaderComponent={
           <>
             <SalonPhotos photos={salon.photos} height={photoHeight} scrollOffset={scrollOffset} />
