@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
@@ -9,7 +9,7 @@ import type { StoredSession } from './sessionStore';
 interface SessionState {
   session: StoredSession | null;
   startSession: (session: StoredSession) => Promise<void>;
-  /** Removes the session from the phone. It does not revoke it on the server. */
+  /** Removes `session` from the phone, unless another has replaced it. It does not revoke it on the server. */
   endSession: () => Promise<void>;
 }
 
@@ -24,15 +24,20 @@ export function SessionProvider({ initialSession, children }: Props): ReactEleme
   const { sessionStore } = useServices();
   const resetUserPreferences = useResetUserPreferences();
   const [session, setSession] = useState(initialSession);
+  const latestSession = useRef(initialSession);
 
   const state = useMemo<SessionState>(
     () => ({
       session,
       startSession: async (newSession) => {
         await sessionStore.saveSession(newSession);
+        latestSession.current = newSession;
         setSession(newSession);
       },
       endSession: async () => {
+        // A request of an earlier session can receive its 401 after the next sign-in.
+        if (latestSession.current !== session) return;
+        latestSession.current = null;
         setSession(null);
         resetUserPreferences();
         await sessionStore.deleteSession();
