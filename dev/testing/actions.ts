@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Waits until the control with `name` is enabled, then presses it. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
@@ -8,4 +8,9 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 /** Waits for the field with `label`, then replaces its text. */
 export async function fillField(label: string | RegExp, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Closes the stack screen that shows `text`, as the iOS back gesture does. */
+export async function dismissScreen(text: string): Promise<void> {
+  fireEvent(await screen.findByText(text), 'dismissed', { nativeEvent: { dismissCount: 1 } });
 }

@@ -9,7 +9,10 @@ import type { Payment } from '@/services/api/schema';
 import { formatCompactCents } from '@/utils/numberFormat';
 
 import { useGiftCard } from '../hooks/useGiftCards';
+import { useRemoveRoutes } from '../hooks/useRemoveRoutes';
 import { useReturnToGiftCards } from '../hooks/useReturnToGiftCards';
+
+const purchaseRouteNames = ['SelectGiftCardSalon', 'BuyGiftCard'] as const;
 
 export function PurchaseSuccess({
   payment: { giftCardId, amountCents, salon },
@@ -20,6 +23,7 @@ export function PurchaseSuccess({
   const navigation = useNavigation();
   const returnToGiftCards = useReturnToGiftCards();
   const { data: giftCard } = useGiftCard(giftCardId);
+  useRemoveRoutes(purchaseRouteNames);
   return (
     <SuccessLayout
       figure={

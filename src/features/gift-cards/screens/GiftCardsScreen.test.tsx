@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeApi } from '@dev/fakes/api/createFakeApi';
 import { buildGiftCard, buildPayment } from '@dev/fakes/api/giftCardRoutes';
-import { fillField, pressControl } from '@dev/testing/actions';
+import { dismissScreen, fillField, pressControl } from '@dev/testing/actions';
 import { renderApp } from '@dev/testing/renderApp';
 
 const launchLink = 'tenfold://gift-cards';
@@ -23,6 +23,16 @@ describe('buying', () => {
 
     await screen.findByText('Confirming your payment');
     expect(api.server.listRequests('POST /gift-cards')).toMatchObject([{ body: { amountCents: 6250 } }]);
+  });
+
+  test('going back from a paid purchase shows the list', async () => {
+    const api = createFakeApi();
+    api.customer.payments.push(buildPayment({ status: 'paid' }));
+    await submitAmount(api, '50');
+
+    await dismissScreen('Your gift card is ready');
+
+    expect(await screen.findByRole('heading', { name: 'Gift cards' })).toBeVisible();
   });
 
   test.each(['24.99', '500.01', 'fifty'])('rejects the amount "%s"', async (amountText) => {
@@ -64,6 +74,7 @@ describe('sending', () => {
   async function sendGiftCard(api, email) {
     api.customer.giftCards.push(buildGiftCard());
     await renderApp(api, { launchLink });
+    await pressControl('Use');
     await pressControl('Send');
     await fillField("Recipient's e-mail", email);
     await fillField('Message (optional)', 'Enjoy!');
@@ -80,6 +91,14 @@ describe('sending', () => {
     expect(api.server.listRequests('POST /gift-cards/{id}/transfer')).toMatchObject([
       { body: { email: 'dana@example.com', message: 'Enjoy!' } },
     ]);
+  });
+
+  test('going back after a transfer skips the detail of the sent card', async () => {
+    await sendGiftCard(createFakeApi(), 'dana@example.com');
+
+    await dismissScreen('Gift sent');
+
+    expect(await screen.findByText('No gift cards yet')).toBeVisible();
   });
 
   test("shows the server's error in the sheet", async () => {

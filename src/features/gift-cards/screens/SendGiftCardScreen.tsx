@@ -12,14 +12,13 @@ import { FormTextField } from '@/components/shared/FormTextField';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ScrollContent } from '@/components/shared/ScrollContent';
-import { SuccessLayout } from '@/components/shared/SuccessLayout';
 import type { ScreenProps } from '@/types/routes';
 import { formatCents } from '@/utils/numberFormat';
 import { emailSchema } from '@/utils/validation';
 
 import { GiftCardFace } from '../components/GiftCardFace';
+import { TransferSuccess } from '../components/TransferSuccess';
 import { useGiftCard, useTransferGiftCard } from '../hooks/useGiftCards';
-import { useReturnToGiftCards } from '../hooks/useReturnToGiftCards';
 
 const MAX_MESSAGE_LENGTH = 300;
 const transferSchema = object({ email: emailSchema });
@@ -29,7 +28,6 @@ export function SendGiftCardScreen({ route }: ScreenProps<'SendGiftCard'>): Reac
   const { giftCardId } = route.params;
   const giftCardQuery = useGiftCard(giftCardId);
   const transferGiftCard = useTransferGiftCard(giftCardId);
-  const returnToGiftCards = useReturnToGiftCards();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   const form = useFormik({
     initialValues: { email: '', message: '' },
@@ -42,15 +40,7 @@ export function SendGiftCardScreen({ route }: ScreenProps<'SendGiftCard'>): Reac
   const email = form.values.email.trim();
   const title = t('giftCards.send.title');
 
-  if (transferGiftCard.isSuccess) {
-    return (
-      <SuccessLayout
-        title={t('giftCards.send.successTitle')}
-        message={t('giftCards.send.successMessage', { email })}
-        primaryAction={{ label: t('common.done'), onPress: returnToGiftCards }}
-      />
-    );
-  }
+  if (transferGiftCard.isSuccess) return <TransferSuccess email={email} />;
 
   return (
     <QueryScreen query={giftCardQuery} title={title} skeletonHeights={[176, 80, 116]}>
