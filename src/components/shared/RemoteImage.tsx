@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createAuthHeaders } from '@/services/api/client';
@@ -34,6 +35,8 @@ export function RemoteImage({
   const { apiUrl } = useServices();
   const token = useSession().session?.token;
   const [failedUrl, setFailedUrl] = useState<string>();
+  // A photo that failed for lack of a network loads again when the connection changes.
+  useEffect(() => onlineManager.subscribe(() => setFailedUrl(undefined)), []);
   const source = useMemo(
     () => url && { uri: apiUrl + url, headers: isPrivate ? createAuthHeaders(token) : undefined },
     [apiUrl, url, isPrivate, token],

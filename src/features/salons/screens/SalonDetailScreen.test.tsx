@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { createFakeApi } from '@dev/fakes/api/createFakeApi';
 import { buildMedia } from '@dev/fakes/api/mediaRoutes';
@@ -47,6 +48,19 @@ test('opens a portfolio photo with its caption', async () => {
 
   expect(await screen.findByText('2 of 2')).toBeVisible();
   expect(screen.getByText('Daisies')).toBeVisible();
+});
+
+test('loads a failed photo again after a reconnection', async () => {
+  const findCoverImage = () =>
+    screen.UNSAFE_queryAllByType(Image).find(({ props }) => props.source.uri?.endsWith('cover-1'));
+  const { network } = await renderApp(createFakeApi(), { launchLink });
+  await screen.findByText('Gel manicure');
+  act(() => network.setConnected(false));
+  act(() => findCoverImage().props.onError());
+
+  network.setConnected(true);
+
+  await waitFor(() => expect(findCoverImage()).toBeDefined());
 });
 
 test('fills the heart before the server responds', async () => {
