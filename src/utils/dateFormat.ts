@@ -20,6 +20,11 @@ export function formatDate(isoValue: string, style: DateStyle): string {
   });
 }
 
+/** Gives "2:30 PM" for `instant`, in the phone's time zone. */
+export function formatDeviceTime(instant: string | number): string {
+  return format(instant, 'h:mm a');
+}
+
 /** Returns the calendar date of `date` in the phone's time zone. */
 export function toLocalDate(date: Date): LocalDate {
   return format(date, 'yyyy-MM-dd');

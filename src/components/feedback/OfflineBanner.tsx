@@ -1,12 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStylesHook, radius, spacing } from '@/theme';
-import { formatDate } from '@/utils/dateFormat';
+import { formatDate, formatDeviceTime } from '@/utils/dateFormat';
 
 import { Icon } from '../shared/Icon';
 import { Row } from '../shared/Layout';
@@ -22,7 +21,7 @@ export function OfflineBanner(): ReactElement | null {
     const apiQueries = queryCache.getAll().filter((query) => query.queryKey[0] !== 'device');
     const savedAtMs = Math.max(0, ...apiQueries.map((query) => query.state.dataUpdatedAt));
     if (savedAtMs === 0) return t('common.offline.banner');
-    if (isToday(savedAtMs)) return t('common.offline.bannerWithTime', { time: format(savedAtMs, 'h:mm a') });
+    if (isToday(savedAtMs)) return t('common.offline.bannerWithTime', { time: formatDeviceTime(savedAtMs) });
     return t('common.offline.bannerWithDate', {
       date: formatDate(new Date(savedAtMs).toISOString(), 'monthDay'),
     });

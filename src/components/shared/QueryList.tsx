@@ -10,16 +10,19 @@ import { spacing } from '@/theme';
 
 import { Button } from './Button';
 import { Column, Row } from './Layout';
+import { Text } from './Text';
 import { QueryContent } from '../feedback/QueryContent';
 import { SkeletonBlocks } from '../feedback/Skeleton';
 
-interface Props<Item> extends Omit<FlatListProps<Item>, 'data'> {
+interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'ListFooterComponent'> {
   query: PagedQuery<Item> | UseQueryResult<Item[]>;
   emptyState: ReactElement;
   /** The height of one skeleton row. */
   rowHeight: number;
   /** Replaces the plain blocks of the first load. */
   skeleton?: ReactElement;
+  /** A caption after the last page. */
+  footnote?: string;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -29,6 +32,7 @@ export function QueryList<Item extends { id: string }>({
   emptyState,
   rowHeight,
   skeleton,
+  footnote,
   contentContainerStyle,
   ...listProps
 }: Props<Item>): ReactElement {
@@ -64,6 +68,11 @@ export function QueryList<Item extends { id: string }>({
           {pagedQuery?.isFetchingNextPage && <SkeletonBlocks heights={[rowHeight]} />}
           {pagedQuery?.isFetchNextPageError && (
             <Button variant="text" label={t('common.loadMore')} onPress={loadNextPage} />
+          )}
+          {footnote !== undefined && !pagedQuery?.hasNextPage && (
+            <Text variant="caption" color="onSurfaceVariant" align="center">
+              {footnote}
+            </Text>
           )}
         </>
       }

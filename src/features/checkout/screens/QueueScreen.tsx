@@ -8,7 +8,6 @@ import { Pill } from '@/components/shared/Pill';
 import { QueryList } from '@/components/shared/QueryList';
 import { Screen } from '@/components/shared/Screen';
 import { TabHeader } from '@/components/shared/TabHeader';
-import { Text } from '@/components/shared/Text';
 
 import { QueueCard } from '../components/QueueCard';
 import { useVisitQueue } from '../hooks/useStaffVisits';
@@ -31,13 +30,7 @@ export function QueueScreen(): ReactElement {
         query={queueQuery}
         rowHeight={122}
         renderItem={({ item }) => <QueueCard visit={item} />}
-        ListFooterComponent={
-          visitCount > 0 ? (
-            <Text variant="caption" color="onSurfaceVariant" align="center">
-              {t('checkout.queue.footnote')}
-            </Text>
-          ) : null
-        }
+        footnote={visitCount > 0 ? t('checkout.queue.footnote') : undefined}
         emptyState={
           <EmptyState
             icon="people"

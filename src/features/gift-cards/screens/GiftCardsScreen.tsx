@@ -7,7 +7,6 @@ import { Button } from '@/components/shared/Button';
 import { QueryList } from '@/components/shared/QueryList';
 import { Screen } from '@/components/shared/Screen';
 import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { Text } from '@/components/shared/Text';
 import { usePreference } from '@/services/preferences';
 import type { ScreenProps } from '@/types/routes';
 
@@ -20,11 +19,6 @@ export function GiftCardsScreen({ navigation }: ScreenProps<'GiftCards'>): React
   const { t } = useTranslation();
   const giftCardsQuery = useGiftCards();
   const [openPaymentId] = usePreference(openPaymentIdPreference);
-  const terms = (
-    <Text variant="caption" color="onSurfaceVariant" align="center">
-      {t('giftCards.terms')}
-    </Text>
-  );
 
   return (
     <Screen>
@@ -34,7 +28,7 @@ export function GiftCardsScreen({ navigation }: ScreenProps<'GiftCards'>): React
         rowHeight={236}
         renderItem={({ item }) => <GiftCardListItem giftCard={item} />}
         ListHeaderComponent={openPaymentId ? <OpenPaymentCard paymentId={openPaymentId} /> : null}
-        {...(!giftCardsQuery.hasNextPage && { ListFooterComponent: terms })}
+        footnote={t('giftCards.terms')}
         emptyState={
           <EmptyState
             icon="gift"

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { Notification } from '@/services/api/schema';
 import { createStylesHook, radius, type Tone } from '@/theme';
-import { formatDate } from '@/utils/dateFormat';
+import { formatDate, formatDeviceTime } from '@/utils/dateFormat';
 import { joinDetails } from '@/utils/joinDetails';
 
 const badgesByType: Partial<Record<Notification['type'], { icon: IconName; tone: Tone }>> = {
@@ -56,7 +55,7 @@ export function NotificationCard({ notification, onPress }: Props): ReactElement
           <Text variant="caption" color="onSurfaceVariant">
             {joinDetails(
               isToday(createdAt) ? t('common.today') : formatDate(createdAt, 'short'),
-              format(createdAt, 'h:mm a'),
+              formatDeviceTime(createdAt),
             )}
           </Text>
         </Column>

@@ -7,6 +7,7 @@ import { Column } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';
+import { formatAddress } from '@/features/salons/utils/salonFormat';
 import type { Salon } from '@/services/api/schema';
 import { radius, spacing } from '@/theme';
 import { joinDetails } from '@/utils/joinDetails';
@@ -25,7 +26,7 @@ export function SalonCoverCard({ salon }: { salon: Salon }): ReactElement {
       <Column style={styles.body}>
         <Text variant="title">{salon.name}</Text>
         <Text variant="caption" color="onSurfaceVariant">
-          {joinDetails(`${salon.address}, ${salon.city}`, salon.phone)}
+          {joinDetails(formatAddress(salon), salon.phone)}
         </Text>
       </Column>
     </Card>

@@ -1,4 +1,3 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { type FormikProps, useFormik } from 'formik';
 import { t } from 'i18next';
 import { object, string } from 'yup';
@@ -57,14 +56,4 @@ export function useServiceForm(service: Service | undefined): ServiceFormState {
       }),
   });
   return { form, saveService };
-}
-
-/** Its variable is the service ID. */
-export function useArchiveService(): UseMutationResult<unknown, Error, string> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: (id) => api.DELETE('/staff/services/{id}', { params: { path: { id } } }),
-    onSuccess: () => showSuccessToast(t('salonEditor.services.archive.success')),
-    meta: { showsErrorInline: true },
-  });
 }

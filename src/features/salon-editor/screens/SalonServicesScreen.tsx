@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/shared/ActionBar';
 import { Button } from '@/components/shared/Button';
-import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { ListCard } from '@/components/shared/ListCard';
-import { ListRow } from '@/components/shared/ListRow';
 import { ScrollContent } from '@/components/shared/ScrollContent';
-import { Text } from '@/components/shared/Text';
+import { ServiceRow } from '@/features/salons/components/ServiceRow';
 import type { ScreenProps } from '@/types/routes';
-import { formatCompactCents, formatInteger } from '@/utils/numberFormat';
+import { formatInteger } from '@/utils/numberFormat';
 
 import { ServicesEmptyState } from '../components/ServicesEmptyState';
 import { StaffSalonScreen } from '../components/StaffSalonScreen';
@@ -27,19 +24,13 @@ export function SalonServicesScreen({ navigation }: ScreenProps<'SalonServices'>
             <ScrollContent>
               <ListCard>
                 {services.map((service) => (
-                  <ListRow
+                  <ServiceRow
                     key={service.id}
-                    title={service.name}
+                    service={service}
                     subtitle={t('salonEditor.services.details', {
                       durationMin: service.durationMin,
                       points: formatInteger(service.points),
                     })}
-                    trailing={
-                      <Row gap="sm">
-                        <Text variant="subtitle">{formatCompactCents(service.priceCents)}</Text>
-                        <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
-                      </Row>
-                    }
                     onPress={() => navigation.navigate('ServiceForm', { service })}
                   />
                 ))}

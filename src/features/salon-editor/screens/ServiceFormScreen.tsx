@@ -10,7 +10,8 @@ import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import type { ScreenProps } from '@/types/routes';
 
 import { RemovalButton } from '../components/RemovalButton';
-import { useArchiveService, useServiceForm } from '../hooks/useServiceForm';
+import { useArchiveService } from '../hooks/useArchiveService';
+import { useServiceForm } from '../hooks/useServiceForm';
 
 const presetDurationsMin = ['15', '30', '45', '60', '75', '90', '120'];
 

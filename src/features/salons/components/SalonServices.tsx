@@ -3,7 +3,6 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/shared/Button';
 import { Divider } from '@/components/shared/Divider';
 import { IconBadge } from '@/components/shared/IconBadge';
@@ -14,6 +13,7 @@ import type { Salon } from '@/services/api/schema';
 import { spacing } from '@/theme';
 import { formatCompactCents } from '@/utils/numberFormat';
 
+import { NoServices } from './NoServices';
 import { formatServiceDetails } from '../utils/salonFormat';
 
 export function SalonServices({ salon }: { salon: Salon }): ReactElement {
@@ -55,18 +55,6 @@ export function SalonServices({ salon }: { salon: Salon }): ReactElement {
         />
       )}
     </Column>
-  );
-}
-
-export function NoServices(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      isCompact
-      icon="list"
-      title={t('salons.services.emptyTitle')}
-      message={t('salons.services.emptyMessage')}
-    />
   );
 }
 

@@ -29,7 +29,7 @@ export function RequestCard({ booking }: { booking: StaffBooking }): ReactElemen
         <Row gap="md">
           {design ? <BookingDesignImage design={design} /> : <Avatar name={customerName} size={52} />}
           <Column flex={1}>
-            <Text variant="subtitle">{`${formatCustomerName(customerName)} · ${serviceName}`}</Text>
+            <Text variant="subtitle">{joinDetails(formatCustomerName(customerName), serviceName)}</Text>
             <Text variant="caption" color="onSurfaceVariant">
               {details}
             </Text>
