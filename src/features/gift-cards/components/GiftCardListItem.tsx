@@ -72,5 +72,6 @@ export function GiftCardListItem({ giftCard }: { giftCard: GiftCard }): ReactEle
 const styles = StyleSheet.create({
   face: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   footer: { minHeight: 60, paddingVertical: 10, paddingLeft: spacing.lg, paddingRight: spacing.md },
-  details: { flexGrow: 1, flexBasis: '35%' },
+  // Yoga ignores flexBasis when a row's only flexible child can also shrink, and the row then never wraps.
+  details: { flexGrow: 1, flexShrink: 0, flexBasis: '35%' },
 });

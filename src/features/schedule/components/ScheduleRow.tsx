@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   time: { minWidth: 44 },
   card: { flex: 1, borderRadius: radius.md },
   // The status moves to its own line when large text would leave less than flexBasis.
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  description: { flexGrow: 1, flexBasis: 112 },
 });
