@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 )
 
 const (
@@ -24,16 +25,24 @@ type Worker struct {
 
 // StartWorker runs jobs from queueName until Stop. Instances that share a database must share queueName.
 func StartWorker(redisURL, queueName string, jobs []Job) (*Worker, error) {
-	redisOptions, err := asynq.ParseRedisURI(redisURL)
+	parsedURL, err := redis.ParseURL(redisURL) // asynq's own parser drops the user name.
 	if err != nil {
 		return nil, errors.New("REDIS_URL is not a redis:// or rediss:// URL") // err can quote the password.
 	}
+	redisOptions := asynq.RedisClientOpt{
+		Network:   parsedURL.Network,
+		Addr:      parsedURL.Addr,
+		Username:  parsedURL.Username,
+		Password:  parsedURL.Password,
+		DB:        parsedURL.DB,
+		TLSConfig: parsedURL.TLSConfig,
+	}
 	worker := &Worker{
-		scheduler: asynq.NewScheduler(redisOptions, &asynq.SchedulerOpts{LogLevel: asynq.WarnLevel}),
+		scheduler: asynq.NewScheduler(redisOptions, &asynq.SchedulerOpts{Logger: slogLogger{}}),
 		server: asynq.NewServer(redisOptions, asynq.Config{
 			Concurrency: 6,
 			Queues:      map[string]int{queueName: 1},
-			LogLevel:    asynq.WarnLevel,
+			Logger:      slogLogger{},
 		}),
 	}
 	if err := worker.server.Ping(); err != nil {

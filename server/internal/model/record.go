@@ -22,6 +22,11 @@ func (r *Record) BeforeCreate(*gorm.DB) error {
 	return nil
 }
 
+// GetID returns ID, for generic code.
+func (r Record) GetID() uuid.UUID {
+	return r.ID
+}
+
 // GetCreationKey returns the values that sort rows in creation order.
 func (r Record) GetCreationKey() (time.Time, uuid.UUID) {
 	return r.CreatedAt, r.ID

@@ -27,6 +27,8 @@ type User struct {
 	Language            string
 	PushPreferences     PushPreferences `gorm:"embedded;embeddedPrefix:push_"`
 	DeletionRequestedAt *time.Time
+
+	PushSessions []Session
 }
 
 // PushPreferences enables push messages per notification category.

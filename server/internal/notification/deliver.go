@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tenfold/internal/database"
@@ -12,6 +11,9 @@ import (
 	"tenfold/internal/mail"
 	"tenfold/internal/model"
 )
+
+// maxPushAttemptCount ends the retries of a push after about 15 minutes. A booking update then goes by e-mail.
+const maxPushAttemptCount = 5
 
 // ErrPushTokenInvalid is the error of a PushSender for a token that will never work again.
 var ErrPushTokenInvalid = errors.New("push token is invalid")
@@ -45,60 +47,54 @@ func NewDeliverer(db *gorm.DB, mailSender mail.Sender, pushSender PushSender) *D
 
 // DeliverMail sends and deletes each due OutgoingMail.
 func (d *Deliverer) DeliverMail(ctx context.Context) error {
-	db := d.db.WithContext(ctx)
-	return drainOutbox(db, "outgoing_mails", func(rowID uuid.UUID) error {
-		row, err := database.FindOne[model.OutgoingMail](db.Where("id = ?", rowID))
-		if err != nil {
-			return err
-		}
-		err = d.mailSender.Send(ctx, mail.Message{Recipient: row.Recipient, Subject: row.Subject, Text: row.Text, HTML: row.HTML})
-		if err != nil && row.AttemptCount < maxAttemptCount {
-			return err
-		}
-		return errors.Join(err, db.Delete(row).Error)
-	})
+	return outbox[model.OutgoingMail]{
+		db: d.db.WithContext(ctx),
+		deliverRow: func(row *model.OutgoingMail) error {
+			return d.mailSender.Send(ctx, mail.Message{Recipient: row.Recipient, Subject: row.Subject, Text: row.Text, HTML: row.HTML})
+		},
+		finishRows: func(rows *gorm.DB) *gorm.DB { return rows.Delete(&model.OutgoingMail{}) },
+	}.deliverDueRows()
 }
 
 // DeliverNotifications pushes each due notification, or enqueues its e-mail.
 func (d *Deliverer) DeliverNotifications(ctx context.Context) error {
-	db := d.db.WithContext(ctx)
-	return drainOutbox(db, "notifications", func(rowID uuid.UUID) error {
-		row, err := database.FindOne[model.Notification](db.Joins("User").Joins("Actor").Where("notifications.id = ?", rowID))
-		if err != nil {
-			return err
-		}
-		err = d.deliverNotification(ctx, row)
-		if err != nil && row.AttemptCount < maxAttemptCount {
-			return err
-		}
-		return errors.Join(err, database.UpdateColumns(db, row, database.Columns{"deliver_at": nil}))
-	})
+	return outbox[model.Notification]{
+		db:         d.db.WithContext(ctx),
+		preloads:   []func(*gorm.DB) *gorm.DB{preloadUsers},
+		deliverRow: func(row *model.Notification) error { return d.deliverNotification(ctx, row) },
+		finishRows: func(rows *gorm.DB) *gorm.DB { return rows.Update("deliver_at", nil) },
+	}.deliverDueRows()
+}
+
+func preloadUsers(query *gorm.DB) *gorm.DB {
+	return query.Preload("Actor").Preload("User.PushSessions", "push_token IS NOT NULL")
 }
 
 func (d *Deliverer) deliverNotification(ctx context.Context, row *model.Notification) error {
-	if row.User.DeletionRequestedAt != nil {
+	settings := settingsByType[row.Type]
+	canPush := d.pushSender != nil && len(row.User.PushSessions) > 0
+	if row.User.DeletionRequestedAt != nil || (canPush && !isPushEnabled(row.User.PushPreferences, settings.category)) {
 		return nil
 	}
-	settings, text := settingsByType[row.Type], RenderText(row, row.User.Language)
-	hasPushToken, err := d.pushToDevices(ctx, row.User, settings.category, text)
-	if err != nil || hasPushToken || !settings.hasMailFallback {
-		return err
+	text := RenderText(row, row.User.Language)
+	if canPush {
+		isPushed, err := d.pushToDevices(ctx, row.User.PushSessions, settings.category, text)
+		if isPushed {
+			return nil // A retry for another device would repeat the message on this one.
+		}
+		if err != nil && row.AttemptCount < maxPushAttemptCount {
+			return err
+		}
 	}
-	return enqueueBookingMail(d.db.WithContext(ctx), row.User, text)
+	if settings.hasMailFallback {
+		return enqueueBookingMail(d.db.WithContext(ctx), row.User, text)
+	}
+	return nil
 }
 
-// pushToDevices sends text to each device of recipient if pushCategory is enabled, and drops the invalid tokens.
-// It reports whether recipient still has a push token.
-func (d *Deliverer) pushToDevices(ctx context.Context, recipient *model.User, pushCategory category, text Text) (bool, error) {
-	if d.pushSender == nil {
-		return false, nil
-	}
-	db := d.db.WithContext(ctx)
-	sessions, err := database.FindAll[model.Session](db.Where("user_id = ? AND push_token IS NOT NULL", recipient.ID))
-	tokenCount := len(sessions)
-	if err != nil || !isPushEnabled(recipient.PushPreferences, pushCategory) {
-		return tokenCount > 0, err
-	}
+// pushToDevices sends text to each of sessions, drops the invalid tokens, and reports whether any send succeeded.
+func (d *Deliverer) pushToDevices(ctx context.Context, sessions []model.Session, pushCategory category, text Text) (bool, error) {
+	isPushed := false
 	var sendErrors []error
 	for _, session := range sessions {
 		err := d.pushSender.Send(ctx, PushMessage{
@@ -109,13 +105,13 @@ func (d *Deliverer) pushToDevices(ctx context.Context, recipient *model.User, pu
 			Body:     text.Body,
 			Link:     text.Link,
 		})
+		isPushed = isPushed || err == nil
 		if errors.Is(err, ErrPushTokenInvalid) {
-			tokenCount--
-			err = database.UpdateColumns(db, &session, database.Columns{"push_token": nil})
+			err = database.UpdateColumns(d.db.WithContext(ctx), &session, database.Columns{"push_token": nil})
 		}
 		sendErrors = append(sendErrors, err)
 	}
-	return tokenCount > 0, errors.Join(sendErrors...)
+	return isPushed, errors.Join(sendErrors...)
 }
 
 func enqueueBookingMail(db *gorm.DB, recipient *model.User, text Text) error {

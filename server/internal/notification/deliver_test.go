@@ -1,6 +1,7 @@
 package notification_test
 
 import (
+	"context"
 	"errors"
 	"testing"
 	"time"
@@ -8,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenfold/dev/fake"
 	. "tenfold/dev/testserver"
 	"tenfold/internal/apperror"
 	"tenfold/internal/database"
@@ -142,6 +144,46 @@ func TestBookingUpdateIsMailedWhenPushTokenProvesInvalid(t *testing.T) {
 	server.RunJobs()
 
 	assert.Len(t, server.Mailbox.ListMessages(customer.Email), 1)
+}
+
+func TestBookingUpdateIsMailedAfterFiveFailedPushes(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	registerPushToken(server, customer)
+	server.PushRecorder.SetSendError(errors.New("gateway unavailable"))
+	server.CreateConfirmedBooking(customer, salon.Service, StartTime.Add(Day))
+	for range 4 {
+		require.Error(t, server.Deliverer.DeliverNotifications(t.Context()))
+		server.Clock.Advance(10 * time.Minute)
+	}
+
+	server.RunJobs()
+
+	assert.Len(t, server.Mailbox.ListMessages(customer.Email), 1)
+}
+
+// iosOnlyPushSender records iOS messages and fails for Android.
+type iosOnlyPushSender struct{ fake.PushRecorder }
+
+func (s *iosOnlyPushSender) Send(ctx context.Context, message notification.PushMessage) error {
+	if message.Platform != "ios" {
+		return errors.New("platform disabled")
+	}
+	return s.PushRecorder.Send(ctx, message)
+}
+
+func TestFailingDeviceDoesNotRepeatPushOnOtherDevice(t *testing.T) {
+	sender := &iosOnlyPushSender{}
+	server := Start(t, func(dependencies *services.Dependencies) { dependencies.PushSender = sender })
+	customer := server.CreateCustomer()
+	registerPushToken(server, customer)
+	server.SignIn(customer).Put("/me/push-token", Body{"token": "tablet-token", "platform": "android"}).RequireSuccess()
+	server.CreateApprovedVisit(customer, server.CreateSalon(), 4200)
+
+	server.RunJobs()
+	server.Clock.Advance(time.Hour)
+	server.RunJobs()
+
+	assert.Len(t, sender.ListMessages(pushToken), 1)
 }
 
 func TestFailedMailIsRetriedAfterDelay(t *testing.T) {
