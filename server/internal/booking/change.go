@@ -100,9 +100,10 @@ func moveBooking(tx *gorm.DB, booking *model.Booking, startAt time.Time) error {
 		return err
 	}
 	booking.StartAt, booking.EndAt = startAt, startAt.Add(booking.Duration())
-	if err := requestSlot(tx, booking); err != nil {
+	if err := validateSlotRequest(tx, booking); err != nil {
 		return err
 	}
+	setInitialStatus(booking, tx.NowFunc())
 	if err := attachDiscounts(tx, booking, booking.VoucherID, booking.OfferClaimID); err != nil {
 		return err
 	}

@@ -42,18 +42,19 @@ type Request struct {
 
 // CreateBooking books request for userID. It returns ErrSlotTaken when peak occupancy in the slot reaches SlotCapacity.
 func (s *Service) CreateBooking(ctx context.Context, key idempotency.Key, userID uuid.UUID, request Request) (*model.Booking, error) {
-	bookingID, err := idempotency.RunOnce(s.db.WithContext(ctx), key, func(tx *gorm.DB, bookingID uuid.UUID) error {
-		booking, err := buildBooking(tx, request.ServiceID, request.StartAt)
-		if err != nil {
+	var booking *model.Booking
+	bookingID, err := idempotency.RunOnce(s.db.WithContext(ctx), key, func(tx *gorm.DB, bookingID uuid.UUID) (err error) {
+		if booking, err = buildBooking(tx, request.ServiceID, request.StartAt); err != nil {
 			return err
 		}
 		booking.ID, booking.UserID, booking.Note = bookingID, &userID, input.NormalizeText(request.Note)
 		if booking.Salon, err = lockSalonAndCaller(tx, booking.SalonID, userID); err != nil {
 			return err
 		}
-		if err := requestSlot(tx, booking); err != nil {
+		if err := validateSlotRequest(tx, booking); err != nil {
 			return err
 		}
+		setInitialStatus(booking, tx.NowFunc())
 		if err := attachDiscounts(tx, booking, request.VoucherID, request.OfferClaimID); err != nil {
 			return err
 		}
@@ -68,10 +69,14 @@ func (s *Service) CreateBooking(ctx context.Context, key idempotency.Key, userID
 	if err != nil {
 		return nil, err
 	}
-	return s.GetBooking(ctx, userID, bookingID)
+	if isReplay := booking == nil; isReplay {
+		return s.GetBooking(ctx, userID, bookingID)
+	}
+	return booking, nil
 }
 
 // PreviewPrice returns the totals that CreateBooking would store for request.
+// It runs outside a transaction, where each lock ends with its statement.
 func (s *Service) PreviewPrice(ctx context.Context, userID uuid.UUID, request Request) (model.Totals, error) {
 	db := s.db.WithContext(ctx)
 	booking, err := buildBooking(db, request.ServiceID, request.StartAt)
@@ -96,8 +101,8 @@ func buildBooking(db *gorm.DB, serviceID uuid.UUID, startAt time.Time) (*model.B
 		ServiceID:   service.ID,
 		ServiceName: service.Name,
 		PriceCents:  service.PriceCents,
-		StartAt:     startAt,
-		EndAt:       startAt.Add(service.Duration()),
+		StartAt:     startAt.UTC(),
+		EndAt:       startAt.UTC().Add(service.Duration()),
 	}, nil
 }
 
@@ -111,28 +116,29 @@ func lockSalonAndCaller(tx *gorm.DB, salonID, userID uuid.UUID) (*model.Salon, e
 	return lockedSalon, err
 }
 
-// requestSlot validates the slot of a new or moved customer booking, then sets its Status and RemindAt.
-func requestSlot(tx *gorm.DB, booking *model.Booking) error {
+// validateSlotRequest validates the slot of a new or moved customer booking.
+func validateSlotRequest(tx *gorm.DB, booking *model.Booking) error {
 	if err := validateCapacity(tx, booking, customerLeadTime); err != nil {
 		return err
 	}
-	if err := validateCustomerLimits(tx, booking); err != nil {
-		return err
-	}
+	return validateCustomerLimits(tx, booking)
+}
+
+// setInitialStatus sets the Status and RemindAt of a new or moved customer booking.
+func setInitialStatus(booking *model.Booking, now time.Time) {
 	booking.Status = model.BookingRequested
 	if booking.Salon.AutoConfirm {
 		booking.Status = model.BookingConfirmed
 	}
 	booking.RemindAt = nil
-	if remindAt := booking.StartAt.Add(-reminderLeadTime); remindAt.After(tx.NowFunc()) {
+	if remindAt := booking.StartAt.Add(-reminderLeadTime); remindAt.After(now) {
 		booking.RemindAt = &remindAt
 	}
-	return nil
 }
 
 func validateCustomerLimits(tx *gorm.DB, booking *model.Booking) error {
 	otherBookings, err := database.FindAll[model.Booking](tx.Select("salon_id", "status", "start_at", "end_at").
-		Where("user_id = ? AND id <> ?", booking.UserID, booking.ID).Where(isUpcoming(tx.NowFunc())))
+		Where("user_id = ? AND id <> ?", booking.UserID, booking.ID).Where(buildUpcomingCondition(tx.NowFunc())))
 	if err != nil {
 		return err
 	}

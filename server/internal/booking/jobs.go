@@ -9,9 +9,10 @@ import (
 	"tenfold/internal/model"
 )
 
-// DeclineUnansweredRequests declines each request whose start has passed.
+// DeclineUnansweredRequests declines each request whose start has passed, unless its customer is checked in.
 func (s *Service) DeclineUnansweredRequests(ctx context.Context) error {
-	isUnanswered := gorm.Expr("status = 'requested' AND start_at <= ?", s.db.NowFunc())
+	isUnanswered := gorm.Expr(`status = 'requested' AND start_at <= ?
+		AND NOT EXISTS (SELECT FROM visits WHERE booking_id = bookings.id AND visits.status = 'pending')`, s.db.NowFunc())
 	declineBooking := func(tx *gorm.DB, booking *model.Booking) error {
 		return applyDecision(tx, booking, model.BookingDeclined)
 	}

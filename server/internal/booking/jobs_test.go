@@ -19,6 +19,17 @@ func TestJobDeclinesRequestUnansweredAtStart(t *testing.T) {
 	assert.Equal(t, model.BookingDeclined, Reload[model.Booking](server, booking.ID).Status)
 }
 
+func TestJobLeavesRequestOfCheckedInCustomerOpen(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	booking := server.CreateBooking(customer, salon.Service, server.GetLocalInstant(salon, 0, 14, 0))
+	server.Clock.Set(booking.StartAt)
+	server.CheckIn(customer, salon)
+
+	server.RunJobs()
+
+	assert.Equal(t, model.BookingRequested, Reload[model.Booking](server, booking.ID).Status)
+}
+
 func TestTwoJobRunsSendOneReminder(t *testing.T) {
 	server, salon, customer := StartWithSalon(t)
 	booking := server.CreateConfirmedBooking(customer, salon.Service, server.GetLocalInstant(salon, 5, 10, 0))

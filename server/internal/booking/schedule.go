@@ -88,13 +88,14 @@ func (s *Service) ListConflicts(ctx context.Context, salonID uuid.UUID) ([]Staff
 }
 
 // FindCheckinBookingID returns the booking that a check-in of userID at bookedSalon on date belongs to, or nil.
-// It prefers an open booking to a completed one, then the earliest.
+// It prefers an open booking to a completed one, then the one nearest to the current time.
 func FindCheckinBookingID(tx *gorm.DB, userID uuid.UUID, bookedSalon *model.Salon, date civil.Date) (*uuid.UUID, error) {
-	day := salon.GetDateInterval(bookedSalon, date, date)
+	day, now := salon.GetDateInterval(bookedSalon, date, date), tx.NowFunc()
+	preference := gorm.Expr("status = 'completed', greatest(start_at - CAST(? AS timestamptz), CAST(? AS timestamptz) - end_at)", now, now)
 	bookings, err := database.FindAll[model.Booking](tx.
 		Where("user_id = ? AND salon_id = ? AND status IN ?", userID, bookedSalon.ID, occupyingStatuses).
 		Where("start_at >= ? AND start_at < ?", day.StartAt, day.EndAt).
-		Order("status = 'completed', start_at").Limit(1))
+		Order(clause.OrderBy{Expression: preference}).Limit(1))
 	if err != nil || len(bookings) == 0 {
 		return nil, err
 	}

@@ -35,13 +35,13 @@ func (s *Service) GetBooking(ctx context.Context, userID, bookingID uuid.UUID) (
 // ListUpcomingBookings returns the open bookings of userID that have not ended, soonest first.
 func (s *Service) ListUpcomingBookings(ctx context.Context, userID uuid.UUID, cursor *string) (pagination.Page[model.Booking], error) {
 	order := pagination.Order[model.Booking, time.Time]{Column: "start_at", GetKey: getStartKey}
-	return order.FindPage(s.selectUserBookings(ctx, userID).Where(isUpcoming(s.db.NowFunc())), cursor)
+	return order.FindPage(s.selectUserBookings(ctx, userID).Where(buildUpcomingCondition(s.db.NowFunc())), cursor)
 }
 
 // ListPastBookings returns the other bookings of userID, latest first.
 func (s *Service) ListPastBookings(ctx context.Context, userID uuid.UUID, cursor *string) (pagination.Page[model.Booking], error) {
 	order := pagination.Order[model.Booking, time.Time]{Column: "start_at", IsDescending: true, GetKey: getStartKey}
-	return order.FindPage(s.selectUserBookings(ctx, userID).Where("NOT (?)", isUpcoming(s.db.NowFunc())), cursor)
+	return order.FindPage(s.selectUserBookings(ctx, userID).Where("NOT (?)", buildUpcomingCondition(s.db.NowFunc())), cursor)
 }
 
 // WhereFuture restricts a booking query to the open bookings that have not started.
@@ -53,7 +53,7 @@ func (s *Service) selectUserBookings(ctx context.Context, userID uuid.UUID) *gor
 	return s.db.WithContext(ctx).Joins("Salon").Joins("Visit").Where("bookings.user_id = ?", userID)
 }
 
-func isUpcoming(now time.Time) clause.Expr {
+func buildUpcomingCondition(now time.Time) clause.Expr {
 	return gorm.Expr(model.OpenBookingCondition+" AND end_at > ? AND start_at > ?", now, now.Add(-maxDuration))
 }
 

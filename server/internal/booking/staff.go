@@ -38,7 +38,7 @@ type GuestRequest struct {
 func ListNextStatuses(booking *model.Booking, now time.Time) []model.BookingStatus {
 	hasStarted := !now.Before(booking.StartAt)
 	switch {
-	case booking.Status == model.BookingRequested && hasStarted:
+	case booking.Status == model.BookingRequested && hasStarted && !booking.IsCheckedIn():
 		return []model.BookingStatus{model.BookingDeclined}
 	case booking.Status == model.BookingRequested:
 		return []model.BookingStatus{model.BookingConfirmed, model.BookingDeclined}

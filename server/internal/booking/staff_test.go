@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tenfold/dev/fixture"
 	. "tenfold/dev/testserver"
@@ -36,8 +37,9 @@ func TestNoShowAwardsNoPoints(t *testing.T) {
 	booking := server.CreateConfirmedBooking(customer, salon.Service, server.GetLocalInstant(salon, 0, 14, 0))
 	server.Clock.Set(booking.StartAt)
 
-	server.SignIn(salon.Staff).PostAction("/staff/bookings/%s/no-show", booking.ID).RequireSuccess()
+	noShow := Decode[openapi.StaffBooking](server.SignIn(salon.Staff).PostAction("/staff/bookings/%s/no-show", booking.ID))
 
+	require.Equal(t, openapi.BookingStatusNoShow, noShow.Status)
 	assert.Zero(t, server.GetPointsBalance(customer))
 }
 

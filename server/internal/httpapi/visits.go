@@ -89,15 +89,19 @@ func toStaffVisit(row *model.Visit) openapi.StaffVisit {
 		CustomerName:   row.User.DisplayName,
 		CreatedAt:      row.CreatedAt,
 		LocalCreatedAt: toLocalTime(row.Salon, row.CreatedAt),
-		Booking:        toVisitBooking(row.Booking),
+		Booking:        toVisitBooking(row),
 	}
 }
 
-func toVisitBooking(row *model.Booking) *openapi.VisitBooking {
+func toVisitBooking(visitRow *model.Visit) *openapi.VisitBooking {
+	row := visitRow.Booking
 	if row == nil {
 		return nil
 	}
 	response := &openapi.VisitBooking{ID: row.ID, ServiceName: row.ServiceName, PriceCents: row.PriceCents}
+	if !visitRow.CanUseBookedDiscounts() {
+		return response
+	}
 	if row.Voucher != nil {
 		response.VoucherCode = &row.Voucher.Code
 	}

@@ -37,6 +37,11 @@ type Visit struct {
 	Booking *Booking
 }
 
+// CanUseBookedDiscounts reports whether the visit is pending and its loaded Booking was neither cancelled nor declined.
+func (v *Visit) CanUseBookedDiscounts() bool {
+	return v.Status == VisitPending && (v.Booking.IsOpen() || v.Booking.Status == BookingCompleted)
+}
+
 // CheckinCode is a 6-digit code that identifies one salon until ExpiresAt.
 type CheckinCode struct {
 	Code      string `gorm:"primaryKey"`

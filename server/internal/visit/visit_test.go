@@ -98,6 +98,27 @@ func TestStaffVisitPrefillsFromSameDayBooking(t *testing.T) {
 	assert.Equal(t, expected, visit.Booking)
 }
 
+func TestStaffVisitOmitsVoucherOfDeclinedBooking(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	request := server.RequestBooking(customer, booking.Request{
+		ServiceID: salon.Service.ID, StartAt: server.GetLocalInstant(salon, 0, 14, 0), VoucherID: &server.CreateVoucher(customer, salon, 500).ID,
+	})
+	visitID := server.CheckIn(customer, salon).ID
+
+	server.DecideBooking(request, model.BookingDeclined)
+
+	assert.Nil(t, Decode[openapi.StaffVisit](server.SignIn(salon.Staff).Get("/staff/visits/%s", visitID)).Booking.VoucherCode)
+}
+
+func TestCheckInLinksToNearestOfTwoSameDayBookings(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	server.CreateConfirmedBooking(customer, salon.Service, server.GetLocalInstant(salon, 0, 10, 0))
+	afternoonBooking := server.CreateConfirmedBooking(customer, salon.Service, server.GetLocalInstant(salon, 0, 15, 0))
+	server.Clock.Set(server.GetLocalInstant(salon, 0, 14, 55))
+
+	assert.Equal(t, &afternoonBooking.ID, server.CheckIn(customer, salon).BookingID)
+}
+
 func TestApprovalCompletesLinkedBooking(t *testing.T) {
 	server, salon, customer := StartWithSalon(t)
 	bookingID := server.CreateConfirmedBooking(customer, salon.Service, server.GetLocalInstant(salon, 0, 14, 0)).ID
