@@ -36,7 +36,7 @@ CREATE TABLE sign_in_codes (
 );
 
 CREATE TABLE rate_limits (
-    key_hash    bytea PRIMARY KEY,
+    key_hash    text PRIMARY KEY,
     event_count integer NOT NULL,
     expires_at  timestamptz NOT NULL
 );

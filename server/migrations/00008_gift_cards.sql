@@ -21,6 +21,7 @@ CREATE TABLE gift_cards (
     purchaser_id  uuid NOT NULL REFERENCES users,
     owner_id      uuid NOT NULL REFERENCES users,
     sender_id     uuid REFERENCES users,
+    sent_at       timestamptz,
     message       text NOT NULL,
     code          text NOT NULL UNIQUE,
     initial_cents integer NOT NULL,

@@ -30,12 +30,12 @@ var (
 
 func main() {
 	flag.Parse()
-	if err := run(context.Background()); err != nil {
+	if err := scoreDataset(context.Background()); err != nil {
 		log.Fatal(err)
 	}
 }
 
-func run(ctx context.Context) error {
+func scoreDataset(ctx context.Context) error {
 	transform, isKnown := transformsByName[*transformName]
 	if flag.NArg() != 1 || !isKnown {
 		flag.Usage()

@@ -53,7 +53,7 @@ func TestCoreLoopEndsWithVoucherApplied(t *testing.T) {
 
 func TestTryOnResultIsServedFromObjectStore(t *testing.T) {
 	customer := startDeployment(t).signInByMail("maya@example.com")
-	photo, err := os.ReadFile(environment.GetProjectPath("assets", "try-on", "sample-hand-tan.jpg"))
+	photo, err := fixture.ReadSampleHand("tan")
 	require.NoError(t, err)
 
 	tryOn := Decode[openapi.TryOn](customer.Post("/tryons", Body{

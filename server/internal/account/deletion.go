@@ -29,7 +29,6 @@ var purgeStatements = []string{
 	"DELETE FROM sign_in_codes WHERE email = @email",
 	"UPDATE bookings SET note = '', cancel_reason = '' WHERE user_id = @id",
 	"UPDATE gift_cards SET message = '' WHERE sender_id = @id OR owner_id = @id",
-	"UPDATE users SET email = NULL WHERE id = @id",
 }
 
 // DeletionPreview summarises what DeleteAccount would affect.
@@ -96,12 +95,19 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	})
 }
 
-// PurgeDeletedUsers runs purgeStatements for each account deleted at least purgeDelay ago.
+// PurgeDeletedUsers releases the address and runs purgeStatements for each account deleted at least purgeDelay ago.
 func (s *Service) PurgeDeletedUsers(ctx context.Context) error {
 	isDue := gorm.Expr("email IS NOT NULL AND deletion_requested_at <= ?", s.db.NowFunc().Add(-purgeDelay))
 	return database.ForEachLockedRow(s.db.WithContext(ctx), isDue, func(tx *gorm.DB, user *model.User) error {
+		email := user.Email
+		if err := database.UpdateColumns(tx, user, database.Columns{"email": nil}); err != nil {
+			return err
+		}
+		if err := giftcard.ForwardLateGifts(tx, user, email); err != nil {
+			return err
+		}
 		for _, statement := range purgeStatements {
-			if err := tx.Exec(statement, map[string]any{"id": user.ID, "email": user.Email}).Error; err != nil {
+			if err := tx.Exec(statement, map[string]any{"id": user.ID, "email": email}).Error; err != nil {
 				return fmt.Errorf("purge user %s: %w", user.ID, err)
 			}
 		}

@@ -89,7 +89,7 @@ func (s *Service) SetPushToken(ctx context.Context, sessionID uuid.UUID, pushTok
 			return fmt.Errorf("release push token: %w", err)
 		}
 		return tx.Model(&model.Session{}).Where("id = ?", sessionID).
-			Updates(map[string]any{"push_token": pushToken, "push_platform": platform}).Error
+			Updates(database.Columns{"push_token": pushToken, "push_platform": platform}).Error
 	})
 }
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"crypto/hmac"
 	"errors"
+	"log/slog"
 	"net/http"
 	"time"
 
@@ -52,7 +53,12 @@ func (s *Service) SendCode(ctx context.Context, typedEmail, language, clientIP s
 	if err := s.sendCodeMail(ctx, email, code, language); err != nil {
 		// Deleting the undelivered code allows a retry before resendInterval.
 		deletion := s.db.WithContext(context.WithoutCancel(ctx)).Delete(&model.SignInCode{Email: email})
-		return errors.Join(apperror.ErrServiceUnavailable, err, deletion.Error)
+		responseError := apperror.ErrServiceUnavailable
+		if errors.Is(err, mail.ErrRecipientRefused) {
+			slog.WarnContext(ctx, "send sign-in code", "error", err) // A misconfigured relay refuses every address.
+			responseError = apperror.NewValidationError("email", "does not accept mail")
+		}
+		return errors.Join(responseError, err, deletion.Error)
 	}
 	return nil
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	. "tenfold/dev/testserver"
+	"tenfold/internal/mail"
 	"tenfold/internal/openapi"
 	"tenfold/internal/services"
 )
@@ -126,6 +127,13 @@ func TestSendCodeAllowsImmediateRetryAfterMailFailure(t *testing.T) {
 
 	assert.Equal(t, "service_unavailable", failedResponse.GetOutcome())
 	assert.Equal(t, Success, retryResponse.GetOutcome())
+}
+
+func TestSendCodeNamesEmailFieldWhenMailServerRefusesAddress(t *testing.T) {
+	server := Start(t)
+	server.Mailbox.SetSendError(mail.ErrRecipientRefused)
+
+	assert.Contains(t, requestCode(server, testEmail).GetError().Fields, "email")
 }
 
 func TestSendCodeUsesRequestedLanguage(t *testing.T) {

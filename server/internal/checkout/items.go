@@ -118,8 +118,8 @@ func (i items) getDeductions() pricing.Deductions {
 	return deductions
 }
 
-// consume applies the checkout from buildCheckout to the items.
-func (i items) consume(tx *gorm.DB, checkout *model.Checkout) error {
+// applyCheckout consumes the items that the checkout from buildCheckout refers to.
+func (i items) applyCheckout(tx *gorm.DB, checkout *model.Checkout) error {
 	if checkout.OfferClaimID != nil {
 		if err := offer.SetClaimStatus(tx, i.offerClaim.ID, model.OfferClaimUsed); err != nil {
 			return err

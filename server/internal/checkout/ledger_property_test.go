@@ -13,6 +13,11 @@ import (
 	"tenfold/internal/openapi"
 )
 
+// requireNoInternalError also catches a negative balance, which violates a CHECK constraint.
+func requireNoInternalError(t *rapid.T, response *Response) {
+	require.NotEqual(t, "internal_error", response.GetOutcome())
+}
+
 func TestBalancesEqualLedgersAfterAnyActionSequence(t *testing.T) {
 	server := Start(t)
 	CheckProperty(t, func(t *rapid.T) {
@@ -21,21 +26,17 @@ func TestBalancesEqualLedgersAfterAnyActionSequence(t *testing.T) {
 		voucherCodes := []string{""}
 		giftCardCodes := []string{"", server.CreateGiftCard(customer, salon, 10_000).Code}
 		checkoutIDs := []uuid.UUID{uuid.Nil}
-		// A negative balance would violate a CHECK constraint, which the API reports as internal_error.
-		requireHandled := func(response *Response) bool {
-			require.NotEqual(t, "internal_error", response.GetOutcome())
-			return response.GetOutcome() == Success
-		}
 
 		t.Repeat(map[string]func(*rapid.T){
 			"redeem": func(t *rapid.T) {
 				response := server.SignIn(customer).Post("/vouchers", Body{"pointsCost": rapid.SampledFrom([]int{500, 1000}).Draw(t, "pointsCost")})
-				if requireHandled(response) {
+				requireNoInternalError(t, response)
+				if response.GetOutcome() == Success {
 					voucherCodes = append(voucherCodes, Decode[openapi.Voucher](response).Code)
 				}
 			},
 			"checkout": func(t *rapid.T) {
-				requireHandled(server.SignIn(customer).Post("/visits", Body{"code": server.GetCheckinCode(salon)}))
+				requireNoInternalError(t, server.SignIn(customer).Post("/visits", Body{"code": server.GetCheckinCode(salon)}))
 				body := Body{
 					"billCents":    rapid.IntRange(0, 150).Draw(t, "billDollars")*100 + 99,
 					"voucherCode":  rapid.SampledFrom(voucherCodes).Draw(t, "voucherCode"),
@@ -44,12 +45,14 @@ func TestBalancesEqualLedgersAfterAnyActionSequence(t *testing.T) {
 				if pendingVisitIDs := server.SignIn(customer).ListAllIDs("/visits"); len(pendingVisitIDs) > 0 {
 					body["visitId"] = pendingVisitIDs[0]
 				}
-				if response := postCheckout(server, salon, body); requireHandled(response) {
+				response := postCheckout(server, salon, body)
+				requireNoInternalError(t, response)
+				if response.GetOutcome() == Success {
 					checkoutIDs = append(checkoutIDs, Decode[openapi.Checkout](response).ID)
 				}
 			},
 			"void": func(t *rapid.T) {
-				requireHandled(voidCheckout(server, salon, rapid.SampledFrom(checkoutIDs).Draw(t, "checkoutID")))
+				requireNoInternalError(t, voidCheckout(server, salon, rapid.SampledFrom(checkoutIDs).Draw(t, "checkoutID")))
 			},
 			"advance clock": func(t *rapid.T) {
 				server.Clock.Advance(rapid.SampledFrom([]time.Duration{Day, 2 * Day, 88 * Day}).Draw(t, "duration"))

@@ -64,7 +64,7 @@ func (s *Service) CreateCheckout(ctx context.Context, key idempotency.Key, staff
 		if err := tx.Create(checkout).Error; err != nil {
 			return fmt.Errorf("create checkout at salon %s: %w", checkout.SalonID, err)
 		}
-		return items.consume(tx, checkout)
+		return items.applyCheckout(tx, checkout)
 	})
 	if err != nil {
 		return nil, err

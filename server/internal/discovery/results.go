@@ -38,9 +38,9 @@ func buildResults(db *gorm.DB, userID uuid.UUID, salons []model.Salon) ([]Search
 		resultsBySalon[service.SalonID].CheapestService = &service
 	}
 
-	firstEndingOffers, err := database.FindAll[model.Offer](offer.WhereActive(db).
+	firstEndingOffers, err := database.FindAll[model.Offer](offer.WhereClaimable(db).
 		Select("DISTINCT ON (salon_id) salon_id, discount_pct, discount_cents").
-		Where("salon_id IN ?", salonIDs).Where("max_claims IS NULL OR claim_count < max_claims").Order("salon_id, ends_at"))
+		Where("salon_id IN ?", salonIDs).Order("salon_id, ends_at"))
 	if err != nil {
 		return nil, err
 	}

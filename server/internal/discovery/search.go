@@ -36,7 +36,7 @@ type Filter struct {
 // SearchSalons returns the salons that match filter for userID, nearest first or else by name.
 func (s *Service) SearchSalons(ctx context.Context, userID uuid.UUID, filter Filter, cursor *string) (pagination.Page[SearchResult], error) {
 	db := s.db.WithContext(ctx)
-	page, err := findSalonPage(db, selectMatchingSalons(db, userID, filter), filter.Origin, cursor)
+	page, err := findSalonPage(db, s.selectMatchingSalons(db, userID, filter), filter.Origin, cursor)
 	if err != nil {
 		return pagination.Page[SearchResult]{}, err
 	}
@@ -44,19 +44,19 @@ func (s *Service) SearchSalons(ctx context.Context, userID uuid.UUID, filter Fil
 	return pagination.Page[SearchResult]{Items: results, NextCursor: page.NextCursor}, err
 }
 
-func selectMatchingSalons(db *gorm.DB, userID uuid.UUID, filter Filter) *gorm.DB {
+func (s *Service) selectMatchingSalons(db *gorm.DB, userID uuid.UUID, filter Filter) *gorm.DB {
 	query := salon.WhereTextMatches(db.Model(&model.Salon{}).Where("active"), filter.SearchText)
 	if filter.IsOpenNow {
 		query = query.Where(openNowCondition, db.NowFunc())
 	}
 	if filter.HasOffers {
-		query = query.Where("EXISTS (?)", offer.WhereActive(db.Model(&model.Offer{})).Select("1").Where("salon_id = salons.id"))
+		query = query.Where("EXISTS (?)", offer.WhereClaimable(db.Model(&model.Offer{})).Select("1").Where("salon_id = salons.id"))
 	}
 	if filter.IsFavourite {
 		query = salon.WhereFavourite(query, userID)
 	}
 	if filter.SellsGiftCards {
-		query = query.Where("payment_account_id <> ''")
+		query = query.Where("payment_account_id <> '' AND ?", s.hasCardProcessor)
 	}
 	return query
 }

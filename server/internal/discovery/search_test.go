@@ -60,10 +60,11 @@ func TestSearchMatchesUsualSpellings(t *testing.T) {
 		return server.CreateSalon(func(row *model.Salon) { row.Name, row.City, row.State, row.Postcode = name, city, state, postcode }).ID
 	}
 	spellingsBySalon := map[uuid.UUID][]string{
-		createSalon("Petal & Polish", "Austin", "TX", "78702"):    {"austin", " Austin, TX ", "austin texas", "78702-1234", "petal and polish", "pet"},
-		createSalon("Đẹp Nails", "San José", "CA", "95125"):       {"san jose", "SAN JOSÉ", "dep nails"},
-		createSalon("Kim’s Studio", "St. Louis", "MO", "63101"):   {"kims", "Kim's", "saint louis", "st louis"},
-		createSalon("Capitol Gloss", "Washington", "DC", "20001"): {"Washington, D.C."},
+		createSalon("Petal & Polish", "Austin", "TX", "78702"):       {"austin", " Austin, TX ", "austin texas", "78702-1234", "petal and polish", "pet"},
+		createSalon("Đẹp Nails", "San José", "CA", "95125"):          {"san jose", "SAN JOSÉ", "dep nails"},
+		createSalon("Kim’s Studio", "St. Louis", "MO", "63101"):      {"kims", "Kim's", "saint louis", "st louis"},
+		createSalon("Capitol Gloss", "Washington", "DC", "20001"):    {"Washington, D.C."},
+		createSalon("Andrea’s Fortune", "Fort Myers", "FL", "33901"): {"and", "fort", "ft. myers"},
 	}
 	for expectedID, spellings := range spellingsBySalon {
 		for _, spelling := range spellings {

@@ -16,12 +16,13 @@ import (
 
 // Service searches salons and manages favourites.
 type Service struct {
-	db *gorm.DB
+	db               *gorm.DB
+	hasCardProcessor bool
 }
 
-// NewService returns a Service on db.
-func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
+// NewService returns a Service on db. Without hasCardProcessor, no salon sells gift cards.
+func NewService(db *gorm.DB, hasCardProcessor bool) *Service {
+	return &Service{db: db, hasCardProcessor: hasCardProcessor}
 }
 
 // SalonDetail is everything that the salon screen shows to one user.

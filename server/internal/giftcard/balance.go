@@ -48,7 +48,10 @@ func RestoreBalance(tx *gorm.DB, checkout *model.Checkout) error {
 	if err := appendTxn(tx, card, model.GiftCardTxnReversal, checkout.GiftCardCents, checkout.ID); err != nil {
 		return err
 	}
-	return deductRefunds(tx, card)
+	if err := deductRefunds(tx, card); err != nil {
+		return err
+	}
+	return mailCodesIfOwnerDeleted(tx, card)
 }
 
 // deductRefunds debits the locked card, as far as its balance allows, by the part of its payment's RefundedCents

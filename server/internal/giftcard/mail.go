@@ -4,6 +4,7 @@ import (
 	"gorm.io/gorm"
 
 	"tenfold/internal/codes"
+	"tenfold/internal/database"
 	"tenfold/internal/i18n"
 	"tenfold/internal/mail"
 	"tenfold/internal/model"
@@ -21,6 +22,15 @@ func MailActiveCodes(tx *gorm.DB, owner *model.User) error {
 		content.Codes = append(content.Codes, labelCode(&card))
 	}
 	return notification.EnqueueMail(tx, owner.Email, content)
+}
+
+// mailCodesIfOwnerDeleted covers a card that gains a balance after its owner has lost access to the wallet.
+func mailCodesIfOwnerDeleted(tx *gorm.DB, card *model.GiftCard) error {
+	owner, err := database.FindOne[model.User](tx.Where("id = ?", card.OwnerID))
+	if err != nil || owner.DeletionRequestedAt == nil || owner.Email == "" {
+		return err
+	}
+	return MailActiveCodes(tx, owner)
 }
 
 func mailGift(tx *gorm.DB, card *model.GiftCard, recipient *model.User) error {

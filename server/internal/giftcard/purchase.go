@@ -24,6 +24,8 @@ const (
 	// checkoutPageLifetime ends before unpaidCardLifetime, so that the page has expired when the job checks it.
 	checkoutPageLifetime = 45 * time.Minute
 	unpaidCardLifetime   = time.Hour
+	// checkoutOpeningPeriod leaves a page the 30 minutes of lifetime that the processor requires.
+	checkoutOpeningPeriod = 14 * time.Minute
 )
 
 // Errors of PurchaseCard.
@@ -60,7 +62,14 @@ func (s *Service) PurchaseCard(ctx context.Context, key idempotency.Key, purchas
 	if err != nil || payment.ProcessorRef != "" || !payment.IsOpen() {
 		return payment, err
 	}
+	if !s.canOpenCheckoutPage(payment) {
+		return s.GetPayment(ctx, purchaserID, paymentID) // Reconciling expires the payment.
+	}
 	return payment, s.openCheckoutPage(ctx, payment)
+}
+
+func (s *Service) canOpenCheckoutPage(payment *model.Payment) bool {
+	return s.db.NowFunc().Before(payment.CreatedAt.Add(checkoutOpeningPeriod))
 }
 
 func createPendingPurchase(tx *gorm.DB, payment *model.Payment) error {

@@ -135,6 +135,16 @@ func TestPurchaseRetryAfterProcessorOutageContinuesSamePayment(t *testing.T) {
 	assert.Equal(t, 1, CountRows[model.Payment](server))
 }
 
+func TestPurchaseRetryAfterLongOutageExpiresPayment(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	client := server.SignIn(customer).WithHeader("Idempotency-Key", "key-1")
+	server.CardProcessor.SetOutageError(errors.New("connection refused"))
+	postPurchase(client, salon, 5000)
+	server.Clock.Advance(15 * time.Minute)
+
+	assert.Equal(t, openapi.PaymentStatusExpired, Decode[openapi.Payment](postPurchase(client, salon, 5000)).Status)
+}
+
 func TestPurchaseRefusesAmountOutsideRange(t *testing.T) {
 	server, salon, customer := StartWithSalon(t)
 

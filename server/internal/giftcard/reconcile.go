@@ -75,8 +75,8 @@ func (s *Service) reconcilePayment(ctx context.Context, payment *model.Payment) 
 		return errors.Join(apperror.ErrServiceUnavailable, err)
 	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		purchaser, err := auth.LockUser(tx, payment.PurchaserID)
-		if err != nil {
+		// The lock orders this activation before or after a deletion of the account, so one of them mails the code.
+		if _, err := auth.LockUser(tx, payment.PurchaserID); err != nil {
 			return err
 		}
 		lockedPayment, err := database.LockOne[model.Payment](tx.Where("id = ?", payment.ID))
@@ -84,7 +84,7 @@ func (s *Service) reconcilePayment(ctx context.Context, payment *model.Payment) 
 		case err != nil:
 			return err
 		case state.Status == model.PaymentPaid:
-			return applyPaidState(tx, purchaser, lockedPayment, state)
+			return applyPaidState(tx, lockedPayment, state)
 		case lockedPayment.IsOpen():
 			return database.UpdateColumns(tx, lockedPayment, database.Columns{"status": state.Status})
 		default:
@@ -100,14 +100,14 @@ func (s *Service) getPaymentState(ctx context.Context, payment *model.Payment) (
 	case payment.ProcessorRef != "":
 		return s.processor.GetPaymentState(ctx, payment.ProcessorRef)
 	// Without ProcessorRef, no client has received a payment page.
-	case s.db.NowFunc().Before(payment.CreatedAt.Add(checkoutPageLifetime)):
+	case s.canOpenCheckoutPage(payment):
 		return PaymentState{Status: model.PaymentPending}, nil
 	default:
 		return PaymentState{Status: model.PaymentExpired}, nil
 	}
 }
 
-func applyPaidState(tx *gorm.DB, purchaser *model.User, payment *model.Payment, state PaymentState) error {
+func applyPaidState(tx *gorm.DB, payment *model.Payment, state PaymentState) error {
 	if state.AmountCents != payment.AmountCents || state.Currency != Currency {
 		return fmt.Errorf("payment %s: processor reports %d %s, expected %d %s",
 			payment.ID, state.AmountCents, state.Currency, payment.AmountCents, Currency)
@@ -121,21 +121,18 @@ func applyPaidState(tx *gorm.DB, purchaser *model.User, payment *model.Payment, 
 		return err
 	}
 	if card.Status == model.GiftCardPendingPayment {
-		if err := activateCard(tx, purchaser, card); err != nil {
+		if err := activateCard(tx, card); err != nil {
 			return err
 		}
 	}
 	return recordRefunds(tx, payment, card, max(payment.RefundedCents, state.RefundedCents))
 }
 
-func activateCard(tx *gorm.DB, purchaser *model.User, card *model.GiftCard) error {
+func activateCard(tx *gorm.DB, card *model.GiftCard) error {
 	if err := appendTxn(tx, card, model.GiftCardTxnPurchase, card.InitialCents, card.PaymentID); err != nil {
 		return err
 	}
-	if purchaser.DeletionRequestedAt != nil {
-		return MailActiveCodes(tx, purchaser)
-	}
-	return nil
+	return mailCodesIfOwnerDeleted(tx, card)
 }
 
 // recordRefunds stores the status and total refundedCents of the locked, paid payment, and debits its locked card.

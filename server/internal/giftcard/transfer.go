@@ -59,12 +59,27 @@ func (s *Service) TransferCard(ctx context.Context, key idempotency.Key, sender 
 		}
 		card.OwnerID, card.Code = recipient.ID, codes.Generate(codes.CrockfordBase32, codeLength)
 		card.Sender, card.SenderID, card.Message = sender, &sender.ID, input.NormalizeText(transfer.Message)
-		if err := tx.Select("owner_id", "code", "sender_id", "message").Updates(card).Error; err != nil {
+		card.SentAt = new(tx.NowFunc())
+		if err := tx.Select("owner_id", "code", "sender_id", "message", "sent_at").Updates(card).Error; err != nil {
 			return err
 		}
 		return announceTransfer(tx, card, recipient)
 	})
 	return err
+}
+
+// ForwardLateGifts moves the cards sent to email between the deletion and the purge of purgedUser to a new user,
+// so that the address finds them at its next sign-up.
+func ForwardLateGifts(tx *gorm.DB, purgedUser *model.User, email string) error {
+	cards, err := database.FindAll[model.GiftCard](tx.Where("owner_id = ? AND sent_at > ?", purgedUser.ID, purgedUser.DeletionRequestedAt))
+	if err != nil || len(cards) == 0 {
+		return err
+	}
+	newUser, err := auth.FindOrCreateUser(tx, email, purgedUser.Language)
+	if err != nil {
+		return err
+	}
+	return database.UpdateColumns(tx, &cards, database.Columns{"owner_id": newUser.ID})
 }
 
 func announceTransfer(tx *gorm.DB, card *model.GiftCard, recipient *model.User) error {

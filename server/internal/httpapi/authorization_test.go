@@ -10,8 +10,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tenfold/dev/fixture"
 	. "tenfold/dev/testserver"
 	"tenfold/internal/checkout"
+	"tenfold/internal/model"
 	"tenfold/internal/openapi"
 )
 
@@ -40,9 +42,8 @@ func TestEveryStaffOperationRefusesCustomer(t *testing.T) {
 	}
 }
 
-// createPrivateResources returns, for each path prefix, the ID of a resource of one customer or one salon.
-func createPrivateResources(server *Server) map[string]uuid.UUID {
-	salon, customer := server.CreateSalon(), server.CreateCustomer()
+// createPrivateResources returns, for each path prefix, the ID of a resource of customer or salon.
+func createPrivateResources(server *Server, salon *fixture.Salon, customer *model.User) map[string]uuid.UUID {
 	booking, visit := server.CreateConfirmedBooking(customer, salon.Service, StartTime.Add(Day)), server.CheckIn(customer, salon)
 	card := server.CreateGiftCard(customer, salon, 5000)
 	closure := Decode[openapi.SalonClosure](server.SignIn(salon.Staff).Post("/staff/closures", Body{"startDate": "2027-07-04", "endDate": "2027-07-04"}))
@@ -69,7 +70,7 @@ func createPrivateResources(server *Server) map[string]uuid.UUID {
 
 func TestEveryOperationHidesAnotherOwnersPathID(t *testing.T) {
 	server, otherSalon, _ := StartWithSalon(t)
-	resourceIDByPrefix := createPrivateResources(server)
+	resourceIDByPrefix := createPrivateResources(server, server.CreateSalon(), server.CreateCustomer())
 	sharedPrefixes := []string{"/salons", "/offers", "/designs"}
 
 	for _, operation := range listOperations(t) {
@@ -87,7 +88,7 @@ func TestEveryOperationHidesAnotherOwnersPathID(t *testing.T) {
 
 func TestOperationsHideAnotherOwnersIDInBody(t *testing.T) {
 	server, salon, customer := StartWithSalon(t)
-	foreignIDs := createPrivateResources(server)
+	foreignIDs := createPrivateResources(server, server.CreateSalon(), server.CreateCustomer())
 	foreignClaimID := server.ClaimOffer(server.CreateCustomer(), server.CreateOffer(salon)).ID
 	foreignStaff := server.SignIn(server.CreateSalon().Staff)
 	uploadForeignPhoto := func(purpose string) uuid.UUID {

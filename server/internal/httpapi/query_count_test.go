@@ -18,6 +18,7 @@ func TestListQueryCountIsIndependentOfRowCount(t *testing.T) {
 	addOneRowToEachList := func(dayOffset int) {
 		otherSalon, otherCustomer := server.CreateSalon(), server.CreateCustomer()
 		server.CreateConfirmedBooking(customer, otherSalon.Service, server.GetLocalInstant(salon, dayOffset, 10, 0))
+		server.CreateTryOn(customer, "Cat Eye")
 		server.CreateVoucher(customer, otherSalon, 500)
 		server.CreateGiftCard(customer, otherSalon, 5000)
 		server.ClaimOffer(customer, server.CreateOffer(otherSalon))

@@ -29,18 +29,20 @@ var oddJSONValues = []any{nil, true, -1, 0.5, 1 << 62, 1e300, []any{nil}, Body{"
 func TestOddBodyValueNeverCausesServerError(t *testing.T) {
 	server, salon, _ := StartWithSalon(t, fixture.WithCapacity(50))
 	staff := server.SignIn(salon.Staff)
+	resourceIDByPrefix := createPrivateResources(server, salon, salon.Staff)
 	oddValues := slices.Clone(oddJSONValues)
 	for _, text := range oddTexts {
 		oddValues = append(oddValues, text)
 	}
 
 	for _, operation := range listOperations(t) {
+		prefix, _, _ := strings.Cut(operation.path, "/{id}")
 		for property := range operation.getBodySchema().Properties {
 			for _, oddValue := range oddValues {
 				body := operation.buildBody(salon)
 				body[property] = oddValue
 
-				response := operation.send(staff, salon.Service.ID, nil, body)
+				response := operation.send(staff, resourceIDByPrefix[prefix], nil, body)
 
 				assert.Less(t, response.Status, http.StatusInternalServerError, "%s %s=%#.40v", operation.OperationID, property, oddValue)
 			}

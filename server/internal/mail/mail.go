@@ -4,12 +4,16 @@ package mail
 import (
 	"context"
 	_ "embed"
+	"errors"
 	"fmt"
 	"html/template"
 	"strings"
 
 	"tenfold/internal/i18n"
 )
+
+// ErrRecipientRefused is the error of a Sender for an address that the mail server refuses permanently.
+var ErrRecipientRefused = errors.New("recipient refused")
 
 // Sender delivers one Message.
 type Sender interface {

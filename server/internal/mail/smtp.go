@@ -66,8 +66,13 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	if err == nil {
 		err = s.client.DialAndSendWithContext(ctx, smtpMessage)
 	}
-	if err != nil {
-		return fmt.Errorf("send mail: %s", strings.ReplaceAll(err.Error(), message.Recipient, "[recipient]"))
+	if err == nil {
+		return nil
 	}
-	return nil
+	redactedCause := strings.ReplaceAll(err.Error(), message.Recipient, "[recipient]")
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	if isSendError && sendError.Reason == gomail.ErrSMTPRcptTo && !sendError.IsTemp() {
+		return fmt.Errorf("%w: %s", ErrRecipientRefused, redactedCause)
+	}
+	return fmt.Errorf("send mail: %s", redactedCause)
 }

@@ -35,7 +35,7 @@ func TestSendEncodesLineBreakInSubject(t *testing.T) {
 func TestSendErrorOmitsRecipient(t *testing.T) {
 	err := sendMessage(t, loopback.StartSMTPServer(t).Config, mail.Message{Recipient: loopback.RefusedRecipient})
 
-	require.ErrorContains(t, err, "550")
+	require.ErrorIs(t, err, mail.ErrRecipientRefused)
 	assert.NotContains(t, err.Error(), loopback.RefusedRecipient)
 }
 

@@ -15,10 +15,13 @@ import (
 	"tenfold/internal/apperror"
 	"tenfold/internal/database"
 	"tenfold/internal/model"
+	"tenfold/internal/ratelimit"
 )
 
 // DefaultLifetime is the time for which a new image stays stored, unless SetExpiry or Attach changes it.
 const DefaultLifetime = 24 * time.Hour
+
+var uploadLimit = ratelimit.Limit{Name: "upload", MaxCount: 200, Window: time.Hour}
 
 // Variant is one of the stored sizes of an image.
 type Variant string
@@ -56,6 +59,9 @@ func (s *Service) UploadImage(ctx context.Context, uploader *model.User, purpose
 			return nil, apperror.ErrForbidden
 		}
 		ownerID = *uploader.SalonID
+	}
+	if err := uploadLimit.RecordEvent(s.db.WithContext(ctx), uploader.ID.String()); err != nil {
+		return nil, err
 	}
 	photo, err := decodeUpload(ctx, content)
 	if err != nil {

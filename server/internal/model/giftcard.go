@@ -1,6 +1,10 @@
 package model
 
-import "github.com/google/uuid"
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
 
 // GiftCardStatus is the state of a GiftCard.
 type GiftCardStatus string
@@ -13,7 +17,7 @@ const (
 	GiftCardRefunded       GiftCardStatus = "refunded"
 )
 
-// GiftCard is a prepaid balance at one salon. SenderID and Message describe its latest transfer.
+// GiftCard is a prepaid balance at one salon. SenderID, SentAt and Message describe its latest transfer.
 type GiftCard struct {
 	Record
 	SalonID      uuid.UUID
@@ -21,6 +25,7 @@ type GiftCard struct {
 	PurchaserID  uuid.UUID
 	OwnerID      uuid.UUID
 	SenderID     *uuid.UUID
+	SentAt       *time.Time
 	Message      string
 	Code         string
 	InitialCents int

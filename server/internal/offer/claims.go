@@ -52,8 +52,7 @@ func (s *Service) ClaimOffer(ctx context.Context, key idempotency.Key, userID, o
 		if !isInserted {
 			return ErrAlreadyClaimed
 		}
-		result := tx.Model(offer).Where("max_claims IS NULL OR claim_count < max_claims").
-			Update("claim_count", gorm.Expr("claim_count + 1"))
+		result := tx.Model(offer).Where(notSoldOutCondition).Update("claim_count", gorm.Expr("claim_count + 1"))
 		return database.RequireAffectedRow(result, ErrSoldOut)
 	})
 	if err != nil {

@@ -54,14 +54,19 @@ func (s *Service) CreateOffer(ctx context.Context, key idempotency.Key, salonID 
 // UpdateOffer replaces the terms of an offer that has not ended. Existing claims keep their copy.
 func (s *Service) UpdateOffer(ctx context.Context, salonID, offerID uuid.UUID, terms model.OfferTerms) (*model.Offer, error) {
 	return s.editOffer(ctx, salonID, offerID, func(tx *gorm.DB, offer *model.Offer) error {
+		if offer.GetStatus(tx.NowFunc()) == model.OfferEnded {
+			return ErrOfferNotActive
+		}
 		return applyTerms(tx, offer, terms)
 	})
 }
 
-// EndOffer ends a scheduled or active offer now.
+// EndOffer ends a scheduled or active offer now. An offer that has ended stays as it is.
 func (s *Service) EndOffer(ctx context.Context, salonID, offerID uuid.UUID) (*model.Offer, error) {
 	return s.editOffer(ctx, salonID, offerID, func(tx *gorm.DB, offer *model.Offer) error {
-		offer.EndsAt = tx.NowFunc()
+		if offer.EndsAt.After(tx.NowFunc()) {
+			offer.EndsAt = tx.NowFunc()
+		}
 		if offer.StartsAt.After(offer.EndsAt) {
 			offer.StartsAt = offer.EndsAt
 		}
@@ -74,9 +79,6 @@ func (s *Service) editOffer(ctx context.Context, salonID, offerID uuid.UUID, edi
 		offer, err := database.LockOne[model.Offer](tx.Where("id = ? AND salon_id = ?", offerID, salonID))
 		if err != nil {
 			return err
-		}
-		if offer.GetStatus(tx.NowFunc()) == model.OfferEnded {
-			return ErrOfferNotActive
 		}
 		if err := edit(tx, offer); err != nil {
 			return err

@@ -14,7 +14,10 @@ import (
 	"tenfold/internal/salon"
 )
 
-const nearbyRadiusMiles = 25
+const (
+	nearbyRadiusMiles   = 25
+	notSoldOutCondition = "max_claims IS NULL OR claim_count < max_claims"
+)
 
 // Service lists, claims and edits offers. Each returned offer has Salon and PortfolioItem loaded.
 type Service struct {
@@ -36,7 +39,7 @@ type Area struct {
 // ListOffers returns the active offers of the salons in area and of the favourites of userID, soonest end first.
 func (s *Service) ListOffers(ctx context.Context, userID uuid.UUID, area Area, cursor *string) (pagination.Page[model.Offer], error) {
 	db := s.db.WithContext(ctx)
-	query := WhereActive(preloadForCustomer(db, userID)).Where("salon_id IN (?)", selectSalonIDs(db, userID, area))
+	query := whereActive(preloadForCustomer(db, userID)).Where("salon_id IN (?)", selectSalonIDs(db, userID, area))
 	return pagination.Order[model.Offer, time.Time]{Column: "ends_at", GetKey: getEndKey}.FindPage(query, cursor)
 }
 
@@ -49,11 +52,16 @@ func (s *Service) GetOffer(ctx context.Context, userID, offerID uuid.UUID) (*mod
 // ListSalonOffers returns the active offers of salonID, soonest end first, with the claim of userID as CallerClaim.
 func ListSalonOffers(db *gorm.DB, userID, salonID uuid.UUID) ([]model.Offer, error) {
 	return database.FindAll[model.Offer](
-		WhereActive(preloadForCustomer(db, userID)).Where("salon_id = ?", salonID).Order("ends_at, id"))
+		whereActive(preloadForCustomer(db, userID)).Where("salon_id = ?", salonID).Order("ends_at, id"))
 }
 
-// WhereActive restricts an offer query to the rows whose [starts_at, ends_at) contains the current time.
-func WhereActive(query *gorm.DB) *gorm.DB {
+// WhereClaimable restricts an offer query to the active rows that are not sold out.
+func WhereClaimable(query *gorm.DB) *gorm.DB {
+	return whereActive(query).Where(notSoldOutCondition)
+}
+
+// whereActive restricts an offer query to the rows whose [starts_at, ends_at) contains the current time.
+func whereActive(query *gorm.DB) *gorm.DB {
 	now := query.NowFunc()
 	return query.Where("starts_at <= ? AND ends_at > ?", now, now)
 }

@@ -5,6 +5,7 @@ package ratelimit
 import (
 	"context"
 	"crypto/sha256"
+	"encoding/hex"
 	"fmt"
 	"time"
 
@@ -58,12 +59,12 @@ func (l Limit) incrementCounter(db *gorm.DB, subject string, increment int) (int
 	now := db.NowFunc()
 	var eventCount int
 	err := db.Raw(`
-		INSERT INTO rate_limits AS stored (event_count, key_hash, expires_at) VALUES (?, ?, ?)
+		INSERT INTO rate_limits AS stored (key_hash, event_count, expires_at) VALUES (?, ?, ?)
 		ON CONFLICT (key_hash) DO UPDATE SET
 			event_count = excluded.event_count + CASE WHEN stored.expires_at > ? THEN stored.event_count ELSE 0 END,
 			expires_at = CASE WHEN stored.expires_at > ? THEN stored.expires_at ELSE excluded.expires_at END
 		RETURNING event_count`,
-		increment, keyHash[:], now.Add(l.Window), now, now).Scan(&eventCount).Error
+		hex.EncodeToString(keyHash[:]), increment, now.Add(l.Window), now, now).Scan(&eventCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("increment rate limit %s: %w", l.Name, err)
 	}

@@ -19,8 +19,9 @@ var (
 	ignoredCharacters = regexp.MustCompile(`[\p{Mn}'’]`)
 	dottedInitials    = regexp.MustCompile(`\b(\pL)\.(\pL)\b`)
 	zipPlusFour       = regexp.MustCompile(`\b(\d{5})[- ]?\d{4}\b`)
-	// canonicalWords maps a word to the spelling in which it is stored. "&" is dropped as punctuation, so "and" is too.
-	canonicalWords = map[string]string{"saint": "st", "fort": "ft", "mount": "mt", "and": ""}
+	// innerConjunction matches "and" between two words. It is dropped, as "&" is.
+	innerConjunction = regexp.MustCompile(`\b\s+and\b`)
+	abbreviations    = map[string]string{"saint": "st", "fort": "ft"}
 )
 
 // Position is a point in degrees.
@@ -30,11 +31,16 @@ type Position struct {
 }
 
 // BuildSearchText returns the value of Salon.SearchText for the name, city, state and postcode of salon.
-// It holds each word as written and in its canonical spelling, so that a prefix of either matches.
+// It also holds the abbreviation of each word that has one.
 func BuildSearchText(salon *model.Salon) string {
 	fields := []string{salon.Name, salon.City, salon.State, StateNames[salon.State], salon.Postcode}
 	words := splitSearchWords(strings.Join(fields, " "))
-	return strings.Join(append(words, canonicalizeWords(words)...), " ")
+	for _, word := range words {
+		if abbreviation, hasAbbreviation := abbreviations[word]; hasAbbreviation {
+			words = append(words, abbreviation)
+		}
+	}
+	return strings.Join(words, " ")
 }
 
 // WhereTextMatches restricts a salon query to the rows in which each word of searchText starts a word.
@@ -43,8 +49,12 @@ func WhereTextMatches(query *gorm.DB, searchText string) *gorm.DB {
 		return query
 	}
 	var prefixTerms []string
-	for _, word := range canonicalizeWords(splitSearchWords(searchText)) {
-		prefixTerms = append(prefixTerms, word+":*")
+	for _, word := range splitSearchWords(searchText) {
+		term := word + ":*"
+		if abbreviation, hasAbbreviation := abbreviations[word]; hasAbbreviation {
+			term = "(" + term + " | " + abbreviation + ")"
+		}
+		prefixTerms = append(prefixTerms, term)
 	}
 	return query.Where("search_vector @@ to_tsquery('simple', ?)", strings.Join(prefixTerms, " & "))
 }
@@ -72,21 +82,9 @@ func splitSearchWords(text string) []string {
 	text = ignoredCharacters.ReplaceAllString(strings.ToLower(norm.NFKD.String(text)), "")
 	text = strings.ReplaceAll(text, "đ", "d") // The Vietnamese letter has no decomposition.
 	text = dottedInitials.ReplaceAllString(text, "$1$2")
+	text = innerConjunction.ReplaceAllString(text, "")
 	text = zipPlusFour.ReplaceAllString(text, "$1")
 	return strings.FieldsFunc(text, func(character rune) bool {
 		return !unicode.IsLetter(character) && !unicode.IsDigit(character)
 	})
-}
-
-func canonicalizeWords(words []string) []string {
-	var canonicalized []string
-	for _, word := range words {
-		if canonicalWord, hasCanonicalWord := canonicalWords[word]; hasCanonicalWord {
-			word = canonicalWord
-		}
-		if word != "" {
-			canonicalized = append(canonicalized, word)
-		}
-	}
-	return canonicalized
 }

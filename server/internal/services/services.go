@@ -61,7 +61,7 @@ func New(dependencies Dependencies) *Services {
 		Bookings:    booking.NewService(db),
 		Checkouts:   checkout.NewService(db),
 		Deliverer:   notification.NewDeliverer(db, dependencies.MailSender, dependencies.PushSender),
-		Discovery:   discovery.NewService(db),
+		Discovery:   discovery.NewService(db, dependencies.CardProcessor != nil),
 		GiftCards:   giftcard.NewService(db, dependencies.CardProcessor),
 		Inbox:       notification.NewInbox(db),
 		Loyalty:     loyalty.NewService(db),
