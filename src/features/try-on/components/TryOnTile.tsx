@@ -23,7 +23,7 @@ export function TryOnTile({ tryOn, width }: { tryOn: TryOn; width: number }): Re
         <RemoteImage url={tryOn.thumbnailUrl} isPrivate style={StyleSheet.absoluteFill} />
         {tryOn.isSaved && <Pill tone="photo" icon="bookmark" label={t('tryOn.save.saved')} />}
       </View>
-      <Text variant="bodySmallBold" numberOfLines={2}>
+      <Text variant="bodySmallBold" numberOfLines={2} style={styles.name}>
         {tryOn.design.name}
       </Text>
       <Text variant="caption" color="onSurfaceVariant">
@@ -39,8 +39,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'flex-end',
     overflow: 'hidden',
-    marginBottom: spacing.sm,
     padding: spacing.sm,
     borderRadius: radius.lg,
   },
+  // Yoga would subtract a margin on the photo from its aspectRatio height, and narrow it.
+  name: { marginTop: spacing.sm },
 });
