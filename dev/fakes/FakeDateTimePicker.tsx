@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/shared/Button';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
-import { Sheet } from '@/components/shared/Sheet';
 import { Text } from '@/components/shared/Text';
 import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { formatClockTime, splitClockTime } from '@/utils/dateFormat';

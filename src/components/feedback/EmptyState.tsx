@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook, radius, shadows, spacing } from '@/theme';
 import polishBottle from '@assets/artwork/polish-bottle.png';
 
+import { Column } from '../layout/Layout';
 import { Artwork } from '../shared/Artwork';
 import { Icon, type IconName } from '../shared/Icon';
-import { Column } from '../shared/Layout';
 import { Text } from '../shared/Text';
 
 const SHORT_WINDOW_HEIGHT = 700;

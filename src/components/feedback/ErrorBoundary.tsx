@@ -2,8 +2,8 @@ import { t } from 'i18next';
 import { Component, type ReactNode } from 'react';
 
 import { EmptyState } from './EmptyState';
+import { Screen } from '../layout/Screen';
 import { Button } from '../shared/Button';
-import { Screen } from '../shared/Screen';
 
 interface State {
   hasError: boolean;

@@ -7,8 +7,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { createStylesHook, radius, spacing } from '@/theme';
 import { formatDate, formatDeviceTime } from '@/utils/dateFormat';
 
+import { Row } from '../layout/Layout';
 import { Icon } from '../shared/Icon';
-import { Row } from '../shared/Layout';
 import { Text } from '../shared/Text';
 
 export function OfflineBanner(): ReactElement | null {

@@ -4,9 +4,9 @@ import { hasErrorCode } from '@/services/api/ApiError';
 
 import { hasQueryFailed, QueryFailure, type QueryStatus } from './QueryFailure';
 import { SkeletonBlocks } from './Skeleton';
-import { Screen } from '../shared/Screen';
-import { ScreenHeader } from '../shared/ScreenHeader';
-import { ScrollContent } from '../shared/ScrollContent';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScrollContent } from '../layout/ScrollContent';
 
 interface Props<Data> {
   query: QueryStatus & { data: Data | undefined };

@@ -5,8 +5,8 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { radius, shadows, spacing, type Tone, toneColors, useTheme } from '@/theme';
 
+import { Column } from '../layout/Layout';
 import { Icon, type IconName } from '../shared/Icon';
-import { Column } from '../shared/Layout';
 import { Text } from '../shared/Text';
 
 const VISIBLE_DURATION_MS = 3200;

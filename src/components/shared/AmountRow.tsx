@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { formatCents, formatSigned } from '@/utils/numberFormat';
 
-import { Column, Row } from './Layout';
 import { Text } from './Text';
+import { Column, Row } from '../layout/Layout';
 
 interface Props {
   label: string;

@@ -5,9 +5,9 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { type ColorName, controlHeight, spacing, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { Row } from '../layout/Layout';
 
 interface ButtonColors {
   background: ColorName;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { radius, spacing, useTheme } from '@/theme';
 
-import { Column } from './Layout';
+import { Column } from '../layout/Layout';
 
 /** A translucent card for use on the brand gradient. */
 export function GradientPanel({ children }: { children: ReactNode }): ReactElement {

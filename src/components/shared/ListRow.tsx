@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Icon } from './Icon';
-import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { Column, Row } from '../layout/Layout';
 
 interface Props {
   title: string;

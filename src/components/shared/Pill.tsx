@@ -4,8 +4,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { radius, spacing, type Tone, toneColors, useTheme } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
+import { Row } from '../layout/Layout';
 
 interface Props {
   label: string;

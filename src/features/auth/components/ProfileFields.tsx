@@ -2,7 +2,7 @@ import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/shared/FormTextField';
+import { FormTextField } from '@/components/form/FormTextField';
 
 import type { ProfileValues } from '../hooks/useProfileForm';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Row } from '@/components/layout/Layout';
 import { Artwork } from '@/components/shared/Artwork';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import logoMark from '@assets/app/logo-mark.png';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { hasQueryFailed, QueryFailure } from '@/components/feedback/QueryFailure';
+import { Screen } from '@/components/layout/Screen';
 import { Gradient } from '@/components/shared/Gradient';
-import { Screen } from '@/components/shared/Screen';
 import type { User } from '@/services/api/schema';
 
 import { Wordmark } from '../components/Wordmark';

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { FormTextField } from '@/components/form/FormTextField';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
-import { FormTextField } from '@/components/shared/FormTextField';
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Text } from '@/components/shared/Text';
 import { spacing } from '@/theme';
 import type { ScreenProps } from '@/types/routes';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DIGIT_CODE_LENGTH, DigitCodeField } from '@/components/form/DigitCodeField';
+import { FormIntro } from '@/components/form/FormIntro';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
-import { DIGIT_CODE_LENGTH, DigitCodeField } from '@/components/shared/DigitCodeField';
-import { FormIntro } from '@/components/shared/FormIntro';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import type { ScreenProps } from '@/types/routes';
 
 import { ResendCodeButton } from '../components/ResendCodeButton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
 import { Button } from '@/components/shared/Button';
 import { Text } from '@/components/shared/Text';
 import { CheckInButton } from '@/features/visits/components/CheckInButton';

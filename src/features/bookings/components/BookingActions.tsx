@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { usePhoneCall } from '@/features/salons/hooks/usePhoneCall';
 import type { Booking } from '@/services/api/schema';

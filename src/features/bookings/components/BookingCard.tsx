@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { BookingStatusPill } from '@/components/shared/BookingStatusPill';
 import { Card } from '@/components/shared/Card';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { Booking } from '@/services/api/schema';
 import { createStylesHook, radius, spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout/Layout';
 import { AmountRow } from '@/components/shared/AmountRow';
-import { Column } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { BookingPrice } from '@/services/api/schema';
 import { spacing } from '@/theme';

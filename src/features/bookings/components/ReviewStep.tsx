@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { FieldError } from '@/components/shared/FieldError';
+import { FieldError } from '@/components/form/FieldError';
+import { TextField } from '@/components/form/TextField';
 import { IconBadge } from '@/components/shared/IconBadge';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';
-import { TextField } from '@/components/shared/TextField';
 import { formatAddress } from '@/features/salons/utils/salonFormat';
 import { useTryOn } from '@/features/try-on/hooks/useTryOns';
 import type { Salon, Service, Slot } from '@/services/api/schema';

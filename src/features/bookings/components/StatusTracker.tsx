@@ -2,9 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { createStylesHook, radius, spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/shared/Layout';
+import { Column, Row } from '@/components/layout/Layout';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { spacing } from '@/theme';
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
-import { ActionBar } from '@/components/shared/ActionBar';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
-import { DiscardGuard } from '@/components/shared/DiscardGuard';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Text } from '@/components/shared/Text';
 import { useSalon } from '@/features/salons/hooks/useSalons';
 import type { Salon } from '@/services/api/schema';

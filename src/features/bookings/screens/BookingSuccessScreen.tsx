@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
-import { SuccessLayout } from '@/components/shared/SuccessLayout';
+import { SuccessLayout } from '@/components/layout/SuccessLayout';
 import { PushPermissionCard } from '@/features/notifications/components/PushPermissionCard';
 import type { ScreenProps } from '@/types/routes';
 

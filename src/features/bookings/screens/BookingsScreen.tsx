@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
-import { TabHeader } from '@/components/shared/TabHeader';
+import { QueryList } from '@/components/feedback/QueryList';
+import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { FindSalonButton } from '@/features/salons/components/FindSalonButton';
 import { spacing } from '@/theme';
 import type { CustomerTabRoutes } from '@/types/customerRoutes';

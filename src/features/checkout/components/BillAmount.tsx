@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/shared/Layout';
+import { Column } from '@/components/layout/Layout';
 import { Text } from '@/components/shared/Text';
 import { formatCents } from '@/utils/numberFormat';
 

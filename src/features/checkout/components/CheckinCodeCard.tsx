@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { hasQueryFailed, QueryFailure } from '@/components/feedback/QueryFailure';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
+import { Column } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
-import { Column } from '@/components/shared/Layout';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { QrCode } from '@/components/shared/QrCode';
 import { Text } from '@/components/shared/Text';

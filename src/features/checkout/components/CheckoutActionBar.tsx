@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { FieldError } from '@/components/form/FieldError';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
-import { FieldError } from '@/components/shared/FieldError';
-import { Column, Row } from '@/components/shared/Layout';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { CheckoutPreview } from '@/services/api/schema';
 import { spacing } from '@/theme';

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { DiscardGuard } from '@/components/shared/DiscardGuard';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import type { CheckoutRequest, StaffVisit } from '@/services/api/schema';
 import { spacing } from '@/theme';
 import { formatCents } from '@/utils/numberFormat';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/shared/Layout';
-import { SuccessLayout } from '@/components/shared/SuccessLayout';
+import { Column } from '@/components/layout/Layout';
+import { SuccessLayout } from '@/components/layout/SuccessLayout';
 import { Text } from '@/components/shared/Text';
 import type { Checkout } from '@/services/api/schema';
 import { formatCents } from '@/utils/numberFormat';

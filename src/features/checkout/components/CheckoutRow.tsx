@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Avatar } from '@/components/shared/Avatar';
 import { Card } from '@/components/shared/Card';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Column, Row } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/layout/Layout';
 import { AmountRow } from '@/components/shared/AmountRow';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
 import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { formatCustomerName } from '@/features/schedule/utils/customerLabels';
 import type { Checkout } from '@/services/api/schema';

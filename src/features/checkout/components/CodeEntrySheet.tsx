@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CodeScanner } from '@/components/form/CodeScanner';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/layout/Sheet';
 import { Button } from '@/components/shared/Button';
-import { CodeScanner } from '@/components/shared/CodeScanner';
-import { Sheet } from '@/components/shared/Sheet';
-import { TextField } from '@/components/shared/TextField';
 import type { CodeLookup } from '@/services/api/schema';
 import { getErrorMessage } from '@/utils/feedback';
 

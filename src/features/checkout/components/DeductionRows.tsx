@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import { controlHeight, spacing } from '@/theme';

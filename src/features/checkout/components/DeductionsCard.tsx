@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { CheckoutPreview } from '@/services/api/schema';
 import { spacing } from '@/theme';

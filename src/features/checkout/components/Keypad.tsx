@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Icon } from '@/components/shared/Icon';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import { controlHeight, createStylesHook, radius, typography } from '@/theme';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Gradient } from '@/components/shared/Gradient';
-import { Column } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { radius, spacing } from '@/theme';
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
 import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
 import type { StaffVisit } from '@/services/api/schema';

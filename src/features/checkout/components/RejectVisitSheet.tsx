@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { formatCustomerName } from '@/features/schedule/utils/customerLabels';
 import type { StaffVisit } from '@/services/api/schema';
 

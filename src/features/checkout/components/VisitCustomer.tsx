@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Avatar } from '@/components/shared/Avatar';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { useStaffSalon } from '@/features/salon-editor/hooks/useStaffSalon';
 import { formatCustomerName } from '@/features/schedule/utils/customerLabels';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/shared/Text';
 import { useStaffSalon } from '@/features/salon-editor/hooks/useStaffSalon';
 import { spacing } from '@/theme';

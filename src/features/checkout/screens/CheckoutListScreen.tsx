@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Column } from '@/components/shared/Layout';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { SectionHeader } from '@/components/shared/SectionHeader';
-import { TabHeader } from '@/components/shared/TabHeader';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
 import type { Checkout } from '@/services/api/schema';
 
 import { CheckoutRow } from '../components/CheckoutRow';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { ScreenProps } from '@/types/routes';
 
 import { CheckoutForm } from '../components/CheckoutForm';

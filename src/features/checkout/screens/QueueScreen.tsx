@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Screen } from '@/components/layout/Screen';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/shared/Button';
 import { Pill } from '@/components/shared/Pill';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { TabHeader } from '@/components/shared/TabHeader';
 
 import { QueueCard } from '../components/QueueCard';
 import { useVisitQueue } from '../hooks/useStaffVisits';

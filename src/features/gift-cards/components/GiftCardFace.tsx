@@ -2,8 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { Column } from '@/components/layout/Layout';
 import { Artwork } from '@/components/shared/Artwork';
-import { Column } from '@/components/shared/Layout';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';
 import type { SalonSummary } from '@/services/api/schema';

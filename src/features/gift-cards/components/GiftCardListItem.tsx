@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { Row } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { Column } from '@/components/shared/Layout';
+import { Column } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { Text } from '@/components/shared/Text';
 import { formatDate } from '@/utils/dateFormat';
 import { formatCents, formatSigned } from '@/utils/numberFormat';

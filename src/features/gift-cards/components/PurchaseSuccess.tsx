@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SuccessLayout } from '@/components/shared/SuccessLayout';
+import { SuccessLayout } from '@/components/layout/SuccessLayout';
 import { Text } from '@/components/shared/Text';
 import { CodePanel } from '@/features/rewards/components/CodePanel';
 import type { Payment } from '@/services/api/schema';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SuccessLayout } from '@/components/shared/SuccessLayout';
+import { SuccessLayout } from '@/components/layout/SuccessLayout';
 
 import { useRemoveRoutes } from '../hooks/useRemoveRoutes';
 import { useReturnToGiftCards } from '../hooks/useReturnToGiftCards';

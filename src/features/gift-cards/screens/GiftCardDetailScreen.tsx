@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Row } from '@/components/shared/Layout';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { CodeCard } from '@/features/rewards/components/CodeCard';
 import type { ScreenProps } from '@/types/routes';
 

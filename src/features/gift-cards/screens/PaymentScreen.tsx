@@ -4,11 +4,11 @@ import { ActivityIndicator } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryScreen } from '@/components/feedback/QueryScreen';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import type { Payment } from '@/services/api/schema';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column } from '@/components/shared/Layout';
+import { Column } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListCard } from '@/components/shared/ListCard';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { SalonRow } from '@/features/salons/components/SalonRow';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import type { SalonSearchResult } from '@/services/api/schema';

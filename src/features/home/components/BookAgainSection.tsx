@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { Button } from '@/components/shared/Button';
-import { Column, Row } from '@/components/shared/Layout';
 import { ListCard } from '@/components/shared/ListCard';
 import { RemoteImage } from '@/components/shared/RemoteImage';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { Text } from '@/components/shared/Text';
 import { useBookings } from '@/features/bookings/hooks/useBookings';
 import { listRepeatableBookings } from '@/features/bookings/utils/listRepeatableBookings';

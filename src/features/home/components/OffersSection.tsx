@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Skeleton, SkeletonShape } from '@/components/feedback/Skeleton';
+import { Column, Row } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { Carousel } from '@/components/shared/Carousel';
-import { Column, Row } from '@/components/shared/Layout';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { OfferCard } from '@/features/offers/components/OfferCard';
 import { useOffers } from '@/features/offers/hooks/useOffers';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';

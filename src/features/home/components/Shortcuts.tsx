@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Row } from '@/components/layout/Layout';
 import { Icon, type IconName } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import { useTabNavigation } from '@/hooks/useTabNavigation';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { Screen } from '@/components/shared/Screen';
-import { ScrollContent } from '@/components/shared/ScrollContent';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { BALANCE_CARD_HEIGHT, BalanceCard } from '@/features/rewards/components/BalanceCard';
 import { useRewards } from '@/features/rewards/hooks/useRewards';
 import { useArea } from '@/features/salons/hooks/useArea';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
 import type { IconName } from '@/components/shared/Icon';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { Notification } from '@/services/api/schema';
 import { createStylesHook, radius, type Tone } from '@/theme';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Switch } from '@/components/form/Switch';
 import { IconBadge } from '@/components/shared/IconBadge';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { Switch } from '@/components/shared/Switch';
 import { useCurrentUser } from '@/features/auth/hooks/useCurrentUser';
 import { useUpdateProfile } from '@/features/auth/hooks/useUpdateProfile';
 import { useIsOnline } from '@/hooks/useIsOnline';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { useCurrentUser } from '@/features/auth/hooks/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Notification } from '@/services/api/schema';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
-import { ActionBar } from '@/components/shared/ActionBar';
-import { Column, Row } from '@/components/shared/Layout';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Column, Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { ListCard } from '@/components/shared/ListCard';
 import { RemoteImage } from '@/components/shared/RemoteImage';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { Text } from '@/components/shared/Text';
 import { SalonRow } from '@/features/salons/components/SalonRow';
 import type { Offer } from '@/services/api/schema';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { Sheet } from '@/components/layout/Sheet';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { IconBadge } from '@/components/shared/IconBadge';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { Sheet } from '@/components/shared/Sheet';
 import { Touchable } from '@/components/shared/Touchable';
 import { type Preference, usePreference } from '@/services/preferences';
 import { playSelectionHaptic } from '@/utils/feedback';

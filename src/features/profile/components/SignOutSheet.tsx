@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { useCurrentUser } from '@/features/auth/hooks/useCurrentUser';
 import { useSignOut } from '@/features/auth/hooks/useSignOut';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { ActionBar } from '@/components/shared/ActionBar';
+import { FormIntro } from '@/components/form/FormIntro';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { FormIntro } from '@/components/shared/FormIntro';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 
 import { DeletionEffectsCard } from '../components/DeletionEffectsCard';
 import { useDeleteAccount, useDeletionPreview } from '../hooks/useAccountDeletion';

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorForm } from '@/components/form/EditorForm';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Avatar } from '@/components/shared/Avatar';
-import { EditorForm } from '@/components/shared/EditorForm';
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { ProfileFields } from '@/features/auth/components/ProfileFields';
 import { useProfileForm } from '@/features/auth/hooks/useProfileForm';
 import { showSuccessToast } from '@/utils/feedback';

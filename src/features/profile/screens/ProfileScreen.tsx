@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { Button } from '@/components/shared/Button';
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { ScrollContent } from '@/components/shared/ScrollContent';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { Text } from '@/components/shared/Text';
 import { useCurrentUser } from '@/features/auth/hooks/useCurrentUser';
 import { PushPreferencesCard } from '@/features/notifications/components/PushPreferencesCard';

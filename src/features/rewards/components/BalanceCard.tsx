@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Artwork } from '@/components/shared/Artwork';
 import { CountUpText } from '@/components/shared/CountUpText';
 import { Gradient } from '@/components/shared/Gradient';
-import { Column, Row } from '@/components/shared/Layout';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
 import type { Rewards } from '@/services/api/schema';

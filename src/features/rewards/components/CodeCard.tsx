@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { Column } from '@/components/shared/Layout';
 import { QrCode } from '@/components/shared/QrCode';
 import { Text } from '@/components/shared/Text';
 import { formatCode } from '@/utils/codeFormat';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { GradientPanel } from '@/components/shared/GradientPanel';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { formatCode } from '@/utils/codeFormat';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Skeleton, SkeletonShape } from '@/components/feedback/Skeleton';
-import { Row } from '@/components/shared/Layout';
+import { Row } from '@/components/layout/Layout';
 
 import { BALANCE_CARD_HEIGHT } from './BalanceCard';
 

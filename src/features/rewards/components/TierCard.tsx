@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { RewardTier } from '@/services/api/schema';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { Row } from '@/components/shared/Layout';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Row } from '@/components/layout/Layout';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';

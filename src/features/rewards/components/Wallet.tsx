@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryFailure } from '@/components/feedback/QueryFailure';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
+import { Column } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column } from '@/components/shared/Layout';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { useGiftCards } from '@/features/gift-cards/hooks/useGiftCards';
 import { useOfferClaims } from '@/features/offers/hooks/useOfferClaims';
 import { formatDiscountValue } from '@/features/offers/utils/formatDiscount';

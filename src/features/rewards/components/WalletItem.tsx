@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { Column } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
-import { Column } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import { createStylesHook, radius, spacing, useTheme } from '@/theme';

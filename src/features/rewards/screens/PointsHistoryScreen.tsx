@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { QueryList } from '@/components/feedback/QueryList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Divider } from '@/components/shared/Divider';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { Text } from '@/components/shared/Text';
 import type { PointsEntry } from '@/services/api/schema';
 import { createStylesHook, radius, spacing } from '@/theme';

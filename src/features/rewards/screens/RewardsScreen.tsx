@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { Button } from '@/components/shared/Button';
-import { Column } from '@/components/shared/Layout';
 import { ListCard } from '@/components/shared/ListCard';
-import { Screen } from '@/components/shared/Screen';
-import { ScrollContent } from '@/components/shared/ScrollContent';
-import { SectionHeader } from '@/components/shared/SectionHeader';
-import { TabHeader } from '@/components/shared/TabHeader';
 import { invalidateApiQueries } from '@/services/api/queryClient';
 
 import { BalanceCard } from '../components/BalanceCard';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 
 const MAX_SLOT_CAPACITY = 50;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { CalendarSheet } from '@/components/shared/CalendarSheet';
+import { CalendarSheet } from '@/components/form/CalendarSheet';
 import { Icon, type IconName } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldError } from '@/components/form/FieldError';
+import { Switch } from '@/components/form/Switch';
+import { Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
-import { FieldError } from '@/components/shared/FieldError';
-import { Row } from '@/components/shared/Layout';
-import { Switch } from '@/components/shared/Switch';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 

@@ -2,11 +2,11 @@ import { useFormik } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorForm } from '@/components/shared/EditorForm';
-import { FormTextField } from '@/components/shared/FormTextField';
-import { Column } from '@/components/shared/Layout';
-import { SectionHeader } from '@/components/shared/SectionHeader';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { EditorForm } from '@/components/form/EditorForm';
+import { FormTextField } from '@/components/form/FormTextField';
+import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { Column } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { Text } from '@/components/shared/Text';
 import type { Offer, OfferKind, Salon } from '@/services/api/schema';
 

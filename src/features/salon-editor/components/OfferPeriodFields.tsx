@@ -2,9 +2,9 @@ import type { FormikProps } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/shared/Chip';
-import { FieldError } from '@/components/shared/FieldError';
-import { Column, Row } from '@/components/shared/Layout';
+import { Chip } from '@/components/form/Chip';
+import { FieldError } from '@/components/form/FieldError';
+import { Column, Row } from '@/components/layout/Layout';
 import { Text } from '@/components/shared/Text';
 import type { OfferKind, Salon } from '@/services/api/schema';
 

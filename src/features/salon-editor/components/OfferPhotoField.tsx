@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { Column } from '@/components/shared/Layout';
+import { Column } from '@/components/layout/Layout';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';

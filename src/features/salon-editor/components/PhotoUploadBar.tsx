@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { FieldError } from '@/components/form/FieldError';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { FieldError } from '@/components/shared/FieldError';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row } from '@/components/shared/Layout';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';

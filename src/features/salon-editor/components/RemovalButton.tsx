@@ -2,8 +2,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import { Button } from '@/components/shared/Button';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
 
 interface Props<Result, Variables> {
   /** The group of salonEditor strings that holds the button's and the sheet's text. */

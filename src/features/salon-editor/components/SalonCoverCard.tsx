@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
-import { Column } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
-import { Column, Row } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';

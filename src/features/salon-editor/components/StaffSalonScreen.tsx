@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { Salon } from '@/services/api/schema';
 
 import { useStaffSalon } from '../hooks/useStaffSalon';

@@ -4,9 +4,9 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorForm } from '@/components/shared/EditorForm';
-import { FormIntro } from '@/components/shared/FormIntro';
-import { Column } from '@/components/shared/Layout';
+import { EditorForm } from '@/components/form/EditorForm';
+import { FormIntro } from '@/components/form/FormIntro';
+import { Column } from '@/components/layout/Layout';
 import { Text } from '@/components/shared/Text';
 import type { LocalDate } from '@/services/api/schema';
 import { toLocalDate } from '@/utils/dateFormat';

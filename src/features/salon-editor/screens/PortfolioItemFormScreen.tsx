@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EditorForm } from '@/components/shared/EditorForm';
-import { FormTextField } from '@/components/shared/FormTextField';
+import { EditorForm } from '@/components/form/EditorForm';
+import { FormTextField } from '@/components/form/FormTextField';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { RemoteImage } from '@/components/shared/RemoteImage';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { radius } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 

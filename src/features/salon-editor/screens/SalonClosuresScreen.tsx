@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
 import { ListCard } from '@/components/shared/ListCard';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { BookingConflictsBanner } from '@/features/schedule/components/BookingConflictsBanner';
 import type { ScreenProps } from '@/types/routes';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/feedback/QueryContent';
 import { SkeletonBlocks } from '@/components/feedback/Skeleton';
-import { Screen } from '@/components/shared/Screen';
-import { ScrollContent } from '@/components/shared/ScrollContent';
-import { TabHeader } from '@/components/shared/TabHeader';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { BookingConflictsBanner } from '@/features/schedule/components/BookingConflictsBanner';
 
 import { SalonCoverCard } from '../components/SalonCoverCard';

@@ -2,7 +2,7 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorForm } from '@/components/shared/EditorForm';
+import { EditorForm } from '@/components/form/EditorForm';
 import { Text } from '@/components/shared/Text';
 import type { WeeklyHours } from '@/services/api/schema';
 import { showSuccessToast } from '@/utils/feedback';

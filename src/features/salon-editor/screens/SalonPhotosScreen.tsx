@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ScrollContent } from '@/components/shared/ScrollContent';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 
 import { PhotoUploadBar } from '../components/PhotoUploadBar';
 import { SalonPhotoCard } from '../components/SalonPhotoCard';

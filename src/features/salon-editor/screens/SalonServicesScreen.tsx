@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
 import { ListCard } from '@/components/shared/ListCard';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { ServiceRow } from '@/features/salons/components/ServiceRow';
 import type { ScreenProps } from '@/types/routes';
 import { formatInteger } from '@/utils/numberFormat';

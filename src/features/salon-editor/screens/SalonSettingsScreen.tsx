@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { EditorForm } from '@/components/shared/EditorForm';
-import { FormTextField } from '@/components/shared/FormTextField';
+import { EditorForm } from '@/components/form/EditorForm';
+import { FormTextField } from '@/components/form/FormTextField';
+import { Switch } from '@/components/form/Switch';
 import { ListCard } from '@/components/shared/ListCard';
 import { ListRow } from '@/components/shared/ListRow';
-import { Switch } from '@/components/shared/Switch';
 import type { Salon } from '@/services/api/schema';
 import { optionalPhoneSchema, requiredTextSchema } from '@/utils/validation';
 

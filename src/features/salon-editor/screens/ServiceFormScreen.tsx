@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/shared/Chip';
-import { EditorForm } from '@/components/shared/EditorForm';
-import { FormTextField } from '@/components/shared/FormTextField';
-import { Row } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { Chip } from '@/components/form/Chip';
+import { EditorForm } from '@/components/form/EditorForm';
+import { FormTextField } from '@/components/form/FormTextField';
+import { Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import type { ScreenProps } from '@/types/routes';
 
 import { RemovalButton } from '../components/RemovalButton';

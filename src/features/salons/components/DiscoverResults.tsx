@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
-import { Row } from '@/components/shared/Layout';
-import { QueryList } from '@/components/shared/QueryList';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Row } from '@/components/layout/Layout';
 import { Text } from '@/components/shared/Text';
 import { controlHeight, spacing } from '@/theme';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
+import { Column } from '@/components/layout/Layout';
+import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/shared/Button';
-import { Column } from '@/components/shared/Layout';
-import { ScrollContent } from '@/components/shared/ScrollContent';
 import { usePermission } from '@/hooks/usePermission';
 import { usePreference } from '@/services/preferences';
 import { useServices } from '@/services/ServicesContext';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Card } from '@/components/shared/Card';
-import { Column, Row } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';

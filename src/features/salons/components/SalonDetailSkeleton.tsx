@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Skeleton, SkeletonShape } from '@/components/feedback/Skeleton';
-import { Column, Row } from '@/components/shared/Layout';
+import { Column, Row } from '@/components/layout/Layout';
 
 const indexes = [0, 1, 2];
 

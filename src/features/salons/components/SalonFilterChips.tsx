@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/shared/Chip';
+import { Chip } from '@/components/form/Chip';
 import { spacing } from '@/theme';
 
 import type { SalonFilter } from '../hooks/useSalons';

@@ -7,8 +7,8 @@ import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
+import { Row } from '@/components/layout/Layout';
 import { IconButton } from '@/components/shared/IconButton';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { Salon } from '@/services/api/schema';
 import { useServices } from '@/services/ServicesContext';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/shared/Layout';
+import { Column, Row } from '@/components/layout/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
 import type { Salon, SalonClosure, WeeklyHours } from '@/services/api/schema';

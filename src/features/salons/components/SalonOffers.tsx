@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Column } from '@/components/shared/Layout';
+import { Column } from '@/components/layout/Layout';
 import { OfferCard } from '@/features/offers/components/OfferCard';
 import type { Offer } from '@/services/api/schema';
 import { spacing } from '@/theme';

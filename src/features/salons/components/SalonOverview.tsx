@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Carousel } from '@/components/shared/Carousel';
-import { Column, Row } from '@/components/shared/Layout';
 import { Pill } from '@/components/shared/Pill';
 import { Text } from '@/components/shared/Text';
 import type { Salon } from '@/services/api/schema';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/shared/Layout';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListCard } from '@/components/shared/ListCard';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { SectionHeader } from '@/components/shared/SectionHeader';
 import { spacing } from '@/theme';
 
 import { NoSalonsFound } from './NoSalonsFound';

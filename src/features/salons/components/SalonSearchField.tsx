@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
+import { Row } from '@/components/layout/Layout';
 import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
-import { Row } from '@/components/shared/Layout';
 import { controlHeight, createStylesHook, radius, shadows, spacing, typography, useTheme } from '@/theme';
 
 const MAX_SEARCH_LENGTH = 100;

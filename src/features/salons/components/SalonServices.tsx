@@ -3,10 +3,10 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Divider } from '@/components/shared/Divider';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Column, Row } from '@/components/shared/Layout';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';
 import type { Salon } from '@/services/api/schema';

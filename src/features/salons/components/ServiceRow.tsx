@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Row } from '@/components/layout/Layout';
 import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';
 import type { Service } from '@/services/api/schema';

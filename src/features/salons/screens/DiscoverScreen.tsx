@@ -5,8 +5,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
 import { TextButton } from '@/components/shared/TextButton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services/ServicesContext';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PhotoCardsSkeleton } from '@/components/feedback/PhotoCardsSkeleton';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 
 import { FindSalonButton } from '../components/FindSalonButton';
 import { SALON_CARD_HEIGHT, SalonCard } from '../components/SalonCard';

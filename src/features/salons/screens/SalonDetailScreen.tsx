@@ -7,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryScreen } from '@/components/feedback/QueryScreen';
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Column, Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/shared/Button';
-import { Column, Row } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
 import { useUnexpiredOffers } from '@/features/offers/hooks/useUnexpiredOffers';
 import { CheckInButton } from '@/features/visits/components/CheckInButton';
 import { useRefreshControl } from '@/hooks/useRefreshControl';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
 import type { StaffBooking } from '@/services/api/schema';
 
 import { type BookingDecision, useDecideBooking } from '../hooks/useDecideBooking';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { Chip } from '@/components/shared/Chip';
-import { ConfirmSheet } from '@/components/shared/ConfirmSheet';
-import { FormTextField } from '@/components/shared/FormTextField';
-import { Row } from '@/components/shared/Layout';
+import { Chip } from '@/components/form/Chip';
+import { FormTextField } from '@/components/form/FormTextField';
+import { ConfirmSheet } from '@/components/layout/ConfirmSheet';
+import { Row } from '@/components/layout/Layout';
 import type { StaffBooking } from '@/services/api/schema';
 import { requiredTextSchema } from '@/utils/validation';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '@/components/shared/FieldError';
-import { SectionHeader } from '@/components/shared/SectionHeader';
+import { FieldError } from '@/components/form/FieldError';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 
 import { RequestCard } from './RequestCard';
 import { useBookingRequests } from '../hooks/useStaffBookings';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
-import { Column, Row } from '@/components/shared/Layout';
 import type { StaffBooking } from '@/services/api/schema';
 
 import { BookingDecisionSheet } from './BookingDecisionSheet';

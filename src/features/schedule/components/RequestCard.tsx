@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Avatar } from '@/components/shared/Avatar';
 import { Card } from '@/components/shared/Card';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import type { StaffBooking } from '@/services/api/schema';

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { CalendarSheet } from '@/components/form/CalendarSheet';
+import { Row } from '@/components/layout/Layout';
 import { Avatar } from '@/components/shared/Avatar';
-import { CalendarSheet } from '@/components/shared/CalendarSheet';
 import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import { useCurrentUser } from '@/features/auth/hooks/useCurrentUser';

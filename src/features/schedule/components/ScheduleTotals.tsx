@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/layout/Layout';
 import { Gradient } from '@/components/shared/Gradient';
-import { Column } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { Schedule } from '@/services/api/schema';
 import { radius, spacing } from '@/theme';

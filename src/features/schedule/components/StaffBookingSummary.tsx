@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { AmountRow } from '@/components/shared/AmountRow';
 import { Card } from '@/components/shared/Card';
 import { Divider } from '@/components/shared/Divider';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { StaffBooking } from '@/services/api/schema';
 import { formatDate, formatTimeRange } from '@/utils/dateFormat';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryList } from '@/components/feedback/QueryList';
+import { Column, Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/shared/Button';
-import { Column, Row } from '@/components/shared/Layout';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
 import { Text } from '@/components/shared/Text';
 import { PushPermissionCard } from '@/features/notifications/components/PushPermissionCard';
 import { useStaffSalon } from '@/features/salon-editor/hooks/useStaffSalon';

@@ -2,10 +2,10 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 
 const terms = [

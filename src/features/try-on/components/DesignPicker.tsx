@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/shared/Chip';
+import { Chip } from '@/components/form/Chip';
 import type { Design, DesignStyle } from '@/services/api/schema';
 import { spacing } from '@/theme';
 

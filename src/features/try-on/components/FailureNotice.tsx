@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import type { IconName } from '@/components/shared/Icon';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 
 interface Props {

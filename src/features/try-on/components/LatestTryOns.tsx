@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Column } from '@/components/shared/Layout';
-import { SectionHeader } from '@/components/shared/SectionHeader';
+import { Column } from '@/components/layout/Layout';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import type { TryOn } from '@/services/api/schema';
 import { spacing } from '@/theme';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { hasQueryFailed, QueryFailure } from '@/components/feedback/QueryFailure';
 import { Skeleton, SkeletonShape } from '@/components/feedback/Skeleton';
-import { Row } from '@/components/shared/Layout';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
+import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { Row } from '@/components/layout/Layout';
 import type { Design } from '@/services/api/schema';
 import { controlHeight } from '@/theme';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import type { IconName } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { createStylesHook, radius } from '@/theme';
 import { playSelectionHaptic } from '@/utils/feedback';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
 import { IconBadge } from '@/components/shared/IconBadge';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import type { Media } from '@/services/api/schema';
 import { spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
-import { Column } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { useServices } from '@/services/ServicesContext';
 

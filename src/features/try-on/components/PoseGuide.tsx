@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Artwork } from '@/components/shared/Artwork';
 import { Gradient } from '@/components/shared/Gradient';
 import { Icon } from '@/components/shared/Icon';
-import { Column, Row } from '@/components/shared/Layout';
 import { Text } from '@/components/shared/Text';
 import { createStylesHook, radius, spacing } from '@/theme';
 import poseGuide from '@assets/try-on/pose-guide.jpg';

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
-import { Row } from '@/components/shared/Layout';
+import { Row } from '@/components/layout/Layout';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { ZoomableView } from '@/components/shared/ZoomableView';
 import type { Media, TryOn } from '@/services/api/schema';

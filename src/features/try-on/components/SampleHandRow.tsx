@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { Row } from '@/components/layout/Layout';
 import { Artwork } from '@/components/shared/Artwork';
-import { Row } from '@/components/shared/Layout';
 import { Touchable } from '@/components/shared/Touchable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { radius, useTheme } from '@/theme';

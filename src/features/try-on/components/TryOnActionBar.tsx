@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
-import { Row } from '@/components/shared/Layout';
 import type { TryOn } from '@/services/api/schema';
 
 import { useSetTryOnSaved } from '../hooks/useTryOnActions';

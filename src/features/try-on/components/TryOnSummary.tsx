@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column, Row } from '@/components/layout/Layout';
 import { Button } from '@/components/shared/Button';
-import { Column, Row } from '@/components/shared/Layout';
 import { RemoteImage } from '@/components/shared/RemoteImage';
 import { Text } from '@/components/shared/Text';
 import type { TryOn } from '@/services/api/schema';

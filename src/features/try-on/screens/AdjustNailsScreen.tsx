@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/shared/ActionBar';
+import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Column, Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/shared/Button';
-import { DiscardGuard } from '@/components/shared/DiscardGuard';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column, Row } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { Text } from '@/components/shared/Text';
 import type { ScreenProps } from '@/types/routes';
 

@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/feedback/QueryScreen';
+import { Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/components/shared/IconButton';
-import { Row } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import type { TryOn } from '@/services/api/schema';
 import type { ScreenProps } from '@/types/routes';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { IconButton } from '@/components/shared/IconButton';
-import { Row } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
 import { hasErrorCode } from '@/services/api/ApiError';
 import type { ScreenProps } from '@/types/routes';
 import { getErrorMessage } from '@/utils/feedback';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryList } from '@/components/feedback/QueryList';
+import { SegmentedControl } from '@/components/form/SegmentedControl';
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/shared/Button';
-import { Column } from '@/components/shared/Layout';
-import { QueryList } from '@/components/shared/QueryList';
-import { Screen } from '@/components/shared/Screen';
-import { ScreenHeader } from '@/components/shared/ScreenHeader';
-import { SegmentedControl } from '@/components/shared/SegmentedControl';
 import { Text } from '@/components/shared/Text';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
 import { spacing } from '@/theme';

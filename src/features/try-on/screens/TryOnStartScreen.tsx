@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Column } from '@/components/layout/Layout';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { IconButton } from '@/components/shared/IconButton';
-import { Column } from '@/components/shared/Layout';
-import { Screen } from '@/components/shared/Screen';
-import { ScrollContent } from '@/components/shared/ScrollContent';
-import { SectionHeader } from '@/components/shared/SectionHeader';
-import { TabHeader } from '@/components/shared/TabHeader';
 import { getErrorMessage } from '@/utils/feedback';
 
 import { FailureNotice } from '../components/FailureNotice';

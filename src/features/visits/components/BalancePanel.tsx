@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Row } from '@/components/layout/Layout';
 import { GradientPanel } from '@/components/shared/GradientPanel';
 import { Icon } from '@/components/shared/Icon';
-import { Row } from '@/components/shared/Layout';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Text } from '@/components/shared/Text';
 import { countDaysUntil } from '@/features/bookings/utils/bookingFormat';

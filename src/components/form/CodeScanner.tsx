@@ -7,10 +7,10 @@ import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/services/ServicesContext';
 import { createStylesHook, radius, spacing, useTheme } from '@/theme';
 
-import { Button } from './Button';
-import { Card } from './Card';
 import { FormIntro } from './FormIntro';
-import { Pill } from './Pill';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { Pill } from '../shared/Pill';
 
 const CORNERS_PATH =
   'M2 20V10a8 8 0 0 1 8-8h10M80 2h10a8 8 0 0 1 8 8v10M98 80v10a8 8 0 0 1-8 8H80M20 98H10a8 8 0 0 1-8-8V80';

@@ -5,8 +5,8 @@ import { createStylesHook, radius, useTheme } from '@/theme';
 import { getErrorMessage } from '@/utils/feedback';
 
 import { FieldError } from './FieldError';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { Column, Row } from '../layout/Layout';
+import { Text } from '../shared/Text';
 
 export const DIGIT_CODE_LENGTH = 6;
 

@@ -7,9 +7,9 @@ import { controlHeight, createStylesHook, radius, spacing } from '@/theme';
 import { formatLocalTime, getForeignZone, splitClockTime } from '@/utils/dateFormat';
 import { playSelectionHaptic } from '@/utils/feedback';
 
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Column, Row } from '../layout/Layout';
+import { Text } from '../shared/Text';
+import { Touchable } from '../shared/Touchable';
 
 const dayParts = [
   { name: 'morning', startTime: '00:00', endTime: '12:00' },

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import type { IconName } from './Icon';
-import { IconBadge } from './IconBadge';
-import { Column } from './Layout';
-import { Text } from './Text';
+import { Column } from '../layout/Layout';
+import type { IconName } from '../shared/Icon';
+import { IconBadge } from '../shared/IconBadge';
+import { Text } from '../shared/Text';
 
 interface Props {
   icon: IconName;

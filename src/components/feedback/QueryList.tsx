@@ -8,11 +8,11 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { PagedQuery } from '@/services/api/usePagedQuery';
 import { spacing } from '@/theme';
 
-import { Button } from './Button';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { QueryContent } from '../feedback/QueryContent';
-import { SkeletonBlocks } from '../feedback/Skeleton';
+import { QueryContent } from './QueryContent';
+import { SkeletonBlocks } from './Skeleton';
+import { Column, Row } from '../layout/Layout';
+import { Button } from '../shared/Button';
+import { Text } from '../shared/Text';
 
 interface Props<Item> extends Omit<FlatListProps<Item>, 'data' | 'ListFooterComponent'> {
   query: PagedQuery<Item> | UseQueryResult<Item[]>;

@@ -5,12 +5,12 @@ import { spacing } from '@/theme';
 import { playSuccessHaptic } from '@/utils/feedback';
 import nailFanGold from '@assets/artwork/nail-fan-gold.png';
 
-import { Artwork } from './Artwork';
-import { Button } from './Button';
 import { Column } from './Layout';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
-import { Text } from './Text';
+import { Artwork } from '../shared/Artwork';
+import { Button } from '../shared/Button';
+import { Text } from '../shared/Text';
 
 /** The window height that the text and the actions need. The artwork takes half of the remainder. */
 const CONTENT_HEIGHT = 470;

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Row } from './Layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Text } from '../shared/Text';
+import { Touchable } from '../shared/Touchable';
 
 interface Props {
   title: string;

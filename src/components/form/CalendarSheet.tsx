@@ -12,11 +12,11 @@ import type { LocalDate } from '@/services/api/schema';
 import { controlHeight, createStylesHook, radius } from '@/theme';
 import { formatDate, toLocalDate } from '@/utils/dateFormat';
 
-import { IconButton } from './IconButton';
-import { Row } from './Layout';
-import { Sheet } from './Sheet';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Row } from '../layout/Layout';
+import { Sheet } from '../layout/Sheet';
+import { IconButton } from '../shared/IconButton';
+import { Text } from '../shared/Text';
+import { Touchable } from '../shared/Touchable';
 
 const MAX_WEEK_COUNT = 6;
 

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { controlHeight, spacing } from '@/theme';
 
-import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { IconButton } from '../shared/IconButton';
+import { Text } from '../shared/Text';
 
 interface Props {
   title?: string;

@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, durationMs, radius, spacing } from '@/theme';
 
-import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { Text } from './Text';
+import { IconButton } from '../shared/IconButton';
+import { Text } from '../shared/Text';
 
 const SLIDE_DISTANCE = 240;
 

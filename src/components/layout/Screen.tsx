@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme';
 
-import { Gradient } from './Gradient';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { Gradient } from '../shared/Gradient';
 
 type StatusBarStyle = 'light' | 'dark';
 

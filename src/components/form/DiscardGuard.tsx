@@ -8,7 +8,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmSheet } from '../layout/ConfirmSheet';
 
 /** Asks before the back button, the back gesture or a link discards the screen's unsaved edits. */
 export function DiscardGuard({ hasUnsavedEdits }: { hasUnsavedEdits: boolean }): ReactElement | null {

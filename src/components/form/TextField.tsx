@@ -4,9 +4,9 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { controlHeight, createStylesHook, radius, spacing, typography, useTheme } from '@/theme';
 
 import { FieldError } from './FieldError';
-import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { Column, Row } from '../layout/Layout';
+import { Icon, type IconName } from '../shared/Icon';
+import { Text } from '../shared/Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { controlHeight, createStylesHook, radius, shadows, spacing } from '@/theme';
 import { playSelectionHaptic } from '@/utils/feedback';
 
-import { Row } from './Layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Row } from '../layout/Layout';
+import { Text } from '../shared/Text';
+import { Touchable } from '../shared/Touchable';
 
 interface Props<Value> {
   options: { value: Value; label: string }[];

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Row } from './Layout';
-import { Text } from './Text';
+import { Text } from '../shared/Text';
 
 interface Props {
   title: string;

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Icon } from './Icon';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { Row } from '../layout/Layout';
+import { Icon } from '../shared/Icon';
+import { Text } from '../shared/Text';
 
 /** An inline error, which a screen reader announces. It renders nothing without `message`. */
 export function FieldError({ message }: { message: string | null | undefined }): ReactElement | null {

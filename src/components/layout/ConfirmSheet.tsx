@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/utils/feedback';
 
-import { Button } from './Button';
-import { FieldError } from './FieldError';
 import { Column } from './Layout';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
+import { FieldError } from '../form/FieldError';
+import { Button } from '../shared/Button';
+import { Text } from '../shared/Text';
 
 interface Props {
   title: string;

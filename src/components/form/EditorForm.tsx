@@ -3,11 +3,11 @@ import type { FormikProps } from 'formik';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from './ActionBar';
-import { Button } from './Button';
 import { DiscardGuard } from './DiscardGuard';
 import { FieldError } from './FieldError';
-import { ScrollContent } from './ScrollContent';
+import { ActionBar } from '../layout/ActionBar';
+import { ScrollContent } from '../layout/ScrollContent';
+import { Button } from '../shared/Button';
 
 interface Props<Values> {
   form: FormikProps<Values>;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { controlHeight, createStylesHook, radius } from '@/theme';
 import { playSelectionHaptic } from '@/utils/feedback';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon } from '../shared/Icon';
+import { Text } from '../shared/Text';
+import { Touchable } from '../shared/Touchable';
 
 interface Props {
   label: string;
