@@ -8,7 +8,12 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { RootView } from '@/navigation/RootView';
 import { ApiProvider } from '@/services/api/ApiProvider';
 import { PendingLinkProvider } from '@/services/PendingLinkProvider';
-import { loadPreferences, PreferencesProvider, type StoredPreferences } from '@/services/preferences';
+import {
+  emptyPreferences,
+  loadPreferences,
+  PreferencesProvider,
+  type StoredPreferences,
+} from '@/services/preferences';
 import { type Services, ServicesContext } from '@/services/ServicesContext';
 import { SessionProvider } from '@/services/SessionProvider';
 import type { StoredSession } from '@/services/sessionStore';
@@ -21,14 +26,17 @@ interface LaunchState {
   preferences: StoredPreferences;
 }
 
+/** A failed read must not block the launch. For example, Android cannot decrypt the session after a keystore reset. */
 async function loadLaunchState({ sessionStore }: Services): Promise<LaunchState> {
-  const [session, preferences] = await Promise.all([
-    // Android cannot decrypt the session after a keystore reset. The user then signs in again.
-    sessionStore.loadSession().catch(() => null),
+  const [session, preferences] = await Promise.allSettled([
+    sessionStore.loadSession(),
     loadPreferences(),
     loadFonts({ ...fontAssets, ...Ionicons.font }),
   ]);
-  return { session, preferences };
+  return {
+    session: session.status === 'fulfilled' ? session.value : null,
+    preferences: preferences.status === 'fulfilled' ? preferences.value : emptyPreferences,
+  };
 }
 
 /** The entry point supplies `services` and the safe area context. */

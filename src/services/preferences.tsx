@@ -23,13 +23,15 @@ export interface Preference<Value> {
 
 export type StoredPreferences = Record<Preference<unknown>['scope'], Record<string, unknown>>;
 
+export const emptyPreferences: StoredPreferences = { device: {}, user: {} };
+
 const PreferencesContext = createContext<
   [StoredPreferences, Dispatch<SetStateAction<StoredPreferences>>] | null
 >(null);
 
 export async function loadPreferences(): Promise<StoredPreferences> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
-  return json ? (JSON.parse(json) as StoredPreferences) : { device: {}, user: {} };
+  return json ? (JSON.parse(json) as StoredPreferences) : emptyPreferences;
 }
 
 interface Props {
