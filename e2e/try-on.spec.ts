@@ -32,7 +32,7 @@ async function dragNail(page, name, distanceX, distanceY) {
   await page.mouse.up();
 }
 
-test('acceptance 10: an almond, medium design lands on each nail and is listed in the try-ons', async ({
+test('acceptance check 10: an almond, medium design lands on each nail and is listed in the try-ons', async ({
   openApp,
 }) => {
   const { customer } = await createFixture();
