@@ -62,5 +62,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.lg,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: shadows.card },
 }));
