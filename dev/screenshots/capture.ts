@@ -31,12 +31,14 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.evaluate(async () => {
-    // A resize takes several frames to pass through onLayout and a re-render.
-    for (let frameIndex = 0; frameIndex < 6; frameIndex++) await new Promise(requestAnimationFrame);
-    const visibleImages = Array.from(document.images).filter((image) => image.checkVisibility());
-    await Promise.allSettled(
-      visibleImages.map((image) => Object.assign(image, { loading: 'eager' }).decode()),
-    );
+    // A resize or a loaded image takes several frames to pass through its handler and a re-render.
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
+      await new Promise(requestAnimationFrame);
+      const visibleImages = Array.from(document.images).filter((image) => image.checkVisibility());
+      await Promise.allSettled(
+        visibleImages.map((image) => Object.assign(image, { loading: 'eager' }).decode()),
+      );
+    }
   });
   await page.screenshot({ path: `screenshots/${fileName}.png`, animations: 'disabled' });
 }

@@ -46,7 +46,7 @@ for (const locale of ['es-US', 'vi-VN']) {
       isCheckedIn: true,
     });
     const page = await openApp({ user: staff, locale });
-    await page.waitForLoadState('networkidle');
+    await expect(page.getByText('Maya Reyes').first()).toBeVisible();
     await captureScreen(page, `today-${locale}`);
 
     await page.getByRole('tab').nth(1).click();
