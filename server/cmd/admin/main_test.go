@@ -1,6 +1,9 @@
 package main
 
 import (
+	"io"
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 	"time"
@@ -78,6 +81,32 @@ func TestUnlinkStaffRemovesAccess(t *testing.T) {
 	requireAdmin(t, server, "unlink-staff", salon.Staff.Email)
 
 	assert.Equal(t, "forbidden", server.SignIn(salon.Staff).Get("/staff/salon").GetOutcome())
+}
+
+func TestAddDesignExtendsCatalogue(t *testing.T) {
+	server, _, customer := StartWithSalon(t)
+
+	requireAdmin(t, server, "add-design", "../../internal/tryon/textures/sky.png", "--name", "Cornflower", "--style", "solid")
+
+	assert.Len(t, server.SignIn(customer).ListAllIDs("/designs"), 25)
+}
+
+func TestRefundGiftCardSendsBalanceToProcessor(t *testing.T) {
+	server, salon, customer := StartWithSalon(t)
+	var refundedAmount string
+	processorAPI := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		refundedAmount = request.FormValue("amount")
+		_, _ = io.WriteString(writer, `{"payment_status": "paid", "payment_intent": {"id": "pi_1"}}`)
+	}))
+	defer processorAPI.Close()
+	t.Setenv("STRIPE_API_URL", processorAPI.URL)
+	t.Setenv("STRIPE_SECRET_KEY", "sk_test")
+	t.Setenv("STRIPE_WEBHOOK_SECRET", "whsec_test")
+	t.Setenv("PUBLIC_URL", "https://api.example.com")
+
+	requireAdmin(t, server, "refund-gift-card", server.CreateGiftCard(customer, salon, 5000).Code)
+
+	assert.Equal(t, "5000", refundedAmount)
 }
 
 func TestVerifyLedgerSucceedsForConsistentBalances(t *testing.T) {

@@ -76,6 +76,18 @@ func TestLogHoldsNoAddressOrToken(t *testing.T) {
 	assert.NotRegexp(t, `@example\.com|eyJ`, string(logText))
 }
 
+func TestMetricsAreServedOnlyOnMetricsAddress(t *testing.T) {
+	d := startDeployment(t)
+	for range d.instances {
+		require.Equal(t, "not_found", d.NewAnonymousClient().Get("/metrics").GetOutcome())
+	}
+	_, metricsPort, _ := strings.Cut(os.Getenv("METRICS_ADDRESS"), ":")
+
+	d.Handler = newRoundRobinProxy([]string{metricsPort})
+
+	assert.Contains(t, string(d.NewAnonymousClient().Get("/metrics").Body), "tenfold_http_request_duration_seconds_count")
+}
+
 func TestServerExitsCleanlyOnSIGTERM(t *testing.T) {
 	instance := startDeployment(t).instances[0]
 
