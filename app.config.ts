@@ -15,6 +15,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/app/icon.png',
   ios: { bundleIdentifier, config: { usesNonExemptEncryption: false } },
+  locales: { es: './src/i18n/permissionTexts/es.json', vi: './src/i18n/permissionTexts/vi.json' },
   android: {
     package: bundleIdentifier,
     allowBackup: false,
